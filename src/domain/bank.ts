@@ -1,0 +1,45 @@
+export const LICENCE_CLASSES = ['MOPED', 'C2', 'C1', 'LARGE_SPECIAL'] as const;
+export type LicenceClass = (typeof LICENCE_CLASSES)[number];
+
+export const LANGUAGES = ['ko', 'en'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+/** A question in one language. `correct` holds one or two zero-based option indices, ascending. */
+export type Question = {
+  id: string;
+  classes: LicenceClass[];
+  topicId: string;
+  text: string;
+  imageAsset: string | null;
+  imageAlt: string | null;
+  options: string[];
+  correct: number[];
+  explanation: string;
+  source: string;
+  bankVersion: number;
+};
+
+/** What the rules need of a question. It holds no wording, so it loads at start and the wording later. */
+export type Card = Pick<Question, 'id' | 'classes' | 'topicId' | 'correct'> & { hasPicture: boolean };
+
+/** A card as bundled. Bit `i` of `classBits` stands for `LICENCE_CLASSES[i]`. */
+export type CardRow = [id: string, topicOrder: number, classBits: number, correct: number[], hasPicture: 0 | 1];
+
+/** The cards of one licence class, by id, in the bank's order. */
+export type Pool = ReadonlyMap<string, Card>;
+
+/** `order` counts from zero. */
+export type Topic = { id: string; name: Record<Language, string>; order: number };
+
+export type BankInfo = {
+  version: number;
+  origin: 'model-written' | 'licensed';
+  /** The newest law text that a model-written bank rests on, as YYYY-MM-DD. */
+  lawDate: string | null;
+  topics: Topic[];
+  cards: CardRow[];
+};
+
+export type GuideFact = { text: string; source: string | null; reported: boolean };
+export type GuideSection = { id: 'eligibility' | 'bring' | 'procedure' | 'passing'; title: string; facts: GuideFact[] };
+export type GuidePage = { summary: string; figures: { value: string; label: string }[]; sections: GuideSection[] };

@@ -1,0 +1,21 @@
+import type { LicenceClass } from './bank';
+
+export const REAL_EXAM = { questionCount: 40, timerMinutes: 40 } as const;
+
+export const PASS_MARKS: Record<LicenceClass, number> = { MOPED: 60, C2: 60, C1: 70, LARGE_SPECIAL: 70 };
+
+/** round(right ÷ total × 100), in whole numbers so that halves round up exactly. */
+export function scoreOf(right: number, total: number): number {
+  return Math.floor((200 * right + total) / (2 * total));
+}
+
+export function isRightChoice(selected: readonly number[], correct: readonly number[]): boolean {
+  return selected.length === correct.length && correct.every((option) => selected.includes(option));
+}
+
+/** Tapping a chosen option clears it; one choice too many replaces the oldest. */
+export function withChoice(selected: readonly number[], option: number, needed: number): number[] {
+  return selected.includes(option)
+    ? selected.filter((other) => other !== option)
+    : [...selected, option].slice(-needed);
+}
