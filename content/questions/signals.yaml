@@ -1,0 +1,850 @@
+- id: Q0201
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 원형 녹색 등화만 켜진 교차로에서 차가 할 수 있는 것 2가지는? (별도의 표지나 우회전 신호등은 없다)
+    en: Only the round green light is showing, and there are no signs or right-turn lights. Which two things may you do?
+  options:
+    - ko: 직진
+      en: Go straight on
+      correct: true
+    - ko: 마주 오는 차가 없을 때 좌회전
+      en: Turn left if nothing is coming
+    - ko: 우회전
+      en: Turn right
+      correct: true
+    - ko: 마주 오는 차에 양보한 후 좌회전
+      en: Turn left after giving way to oncoming traffic
+  explanation:
+    ko: 녹색 등화에서는 직진하거나 우회전할 수 있습니다. 좌회전은 녹색 화살표가 켜졌거나 비보호좌회전 표지·표시가 있을 때 할 수 있으며, 마주 오는 차가 없다는 것만으로는 허용되지 않습니다.
+    en: A round green light lets you go straight on or turn right. Turning left needs a green arrow or an unprotected left turn sign or marking; an empty road ahead is not enough.
+
+- id: Q0202
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 직진 중 정지선에 이르기 전에 신호가 황색 등화로 바뀌었다. 옳은 행동은?
+    en: You are going straight on, and the light turns amber before you reach the stop line. What must you do?
+  options:
+    - ko: 정지선을 지나 횡단보도 위에 정지한다.
+      en: Stop on the crossing beyond the stop line.
+    - ko: 정지선 직전에 정지한다.
+      en: Stop just before the stop line.
+      correct: true
+    - ko: 좌우를 살피면서 서행하여 통과한다.
+      en: Drive through slowly, looking both ways.
+    - ko: 적색이 되기 전에 속도를 높여 통과한다.
+      en: Speed up to get through before the red.
+  explanation:
+    ko: 황색 등화에서는 정지선이나 횡단보도, 교차로의 직전에 정지해야 합니다. 주의하면서 진행할 수 있는 것은 황색 등화가 깜박일 때입니다.
+    en: A steady amber light means stop just before the stop line, crossing or intersection. It is a flashing amber light that lets you go on with care.
+
+- id: Q0203
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 녹색 신호에 직진하여 차의 앞부분이 교차로에 들어선 순간 황색 등화로 바뀌었다. 옳은 행동은?
+    en: You go ahead on green, and the light turns amber just after the front of your vehicle has entered the intersection. What must you do?
+  options:
+    - ko: 뒤를 확인하고 정지선까지 후진한다.
+      en: Check behind and reverse to the stop line.
+    - ko: 신속히 교차로 밖으로 진행한다.
+      en: Carry on and clear the intersection promptly.
+      correct: true
+    - ko: 그 자리에 멈추어 다음 신호를 기다린다.
+      en: Stop where you are and wait for the next green.
+    - ko: 차체가 절반 넘게 들어가지 않았으면 멈춘다.
+      en: Stop unless more than half of the vehicle is in.
+  explanation:
+    ko: 차의 일부라도 이미 교차로에 들어갔다면 신속히 교차로 밖으로 나가야 합니다. 얼마나 들어갔는지는 관계없으며, 그 자리에 멈추면 다른 방향의 교통을 막게 됩니다.
+    en: If any part of your vehicle is already in the intersection, you must clear it promptly. How far in you are does not matter, and stopping there would block other traffic.
+
+- id: Q0204
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 우회전 신호등이 없는 교차로에서 전방 신호가 적색일 때 우회전하는 방법으로 옳은 것은?
+    en: The light ahead is red and there is no separate right-turn light. How may you turn right?
+  options:
+    - ko: 앞차가 정지했다가 출발하면 멈추지 않고 바로 뒤따라 우회전한다.
+      en: Follow the vehicle ahead straight round once it has made its own stop.
+    - ko: 보행자가 없으면 정지하지 않고 서행하면서 그대로 우회전한다.
+      en: Turn slowly without stopping, provided that there are no pedestrians.
+    - ko: 정지선 직전에 정지한 후 다른 교통을 방해하지 않고 우회전한다.
+      en: Stop at the line first, then turn without obstructing other traffic.
+      correct: true
+    - ko: 적색에는 우회전할 수 없으므로 녹색이 된 뒤에 우회전한다.
+      en: Wait for green, because turning right on red is forbidden.
+  explanation:
+    ko: 적색 등화에서 우회전하려면 정지선, 횡단보도 및 교차로의 직전에서 먼저 정지한 뒤, 신호에 따라 진행하는 다른 차를 방해하지 않아야 합니다. 보행자가 없거나 앞차가 이미 멈추었다 갔어도 각 차가 정지해야 합니다.
+    en: To turn right on red, first stop before the stop line, crossing and intersection, then go without obstructing traffic that has the signal. Each vehicle must make its own stop, even with no pedestrians about.
+
+- id: Q0205
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 전방의 차량 신호는 녹색이고 우회전 삼색등은 적색이다. 우회전하려는 차의 행동으로 옳은 것은?
+    en: The main light is green, but the three-colour right-turn light is red. You want to turn right. What must you do?
+  options:
+    - ko: 일시정지한 후 보행자가 없으면 서행하여 우회전한다.
+      en: Come to a full stop, then turn if there are no pedestrians.
+    - ko: 전방 신호가 우선이므로 서행하여 우회전한다.
+      en: Turn slowly, because the main light takes precedence.
+    - ko: 우회전 삼색등이 녹색 화살표로 바뀔 때까지 기다린다.
+      en: Wait until the right-turn light shows a green arrow.
+      correct: true
+    - ko: 전방 신호가 적색으로 바뀌면 정지한 후 우회전한다.
+      en: Wait for the main light to go red, then turn after stopping.
+  explanation:
+    ko: 우회전 삼색등이 있으면 우회전하는 차는 다른 신호등에 관계없이 그 신호를 따라야 하고, 적색이면 우회전할 수 없습니다. 정지한 후 우회전하는 방법은 우회전 삼색등이 없는 곳에서 가능합니다.
+    en: Where there is a three-colour right-turn light, it governs right turns whatever the other lights show, and red means no turn. Turning after a stop is for intersections without such a light.
+
+- id: Q0206
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 교차로의 적색 등화가 깜박이고 있을 때 옳은 통행 방법은?
+    en: What must you do at a flashing red light at an intersection?
+  options:
+    - ko: 멈추지 않고 다른 교통에 주의하며 서행한다.
+      en: Drive through slowly and carefully without stopping.
+    - ko: 녹색 등화가 켜질 때까지 정지선에서 기다린다.
+      en: Wait at the stop line until a green light shows.
+    - ko: 교차하는 도로에 차가 보일 때에 한하여 정지한다.
+      en: Stop only if you can see traffic on the other road.
+    - ko: 일시정지한 후 다른 교통에 주의하며 진행한다.
+      en: Come to a full stop, then go on with care.
+      correct: true
+  explanation:
+    ko: 적색 점멸에서는 정지선이나 횡단보도, 교차로의 직전에 일시정지한 후 다른 교통에 주의하면서 진행할 수 있습니다. 다른 차가 보이지 않아도 정지해야 하며, 녹색 신호를 기다릴 필요는 없습니다.
+    en: At a flashing red light, come to a full stop before the stop line, crossing or intersection, then go on with care. You must stop even if you see no traffic, but need not wait for a green.
+
+- id: Q0207
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 차량 신호등의 황색 등화 점멸이 뜻하는 것은?
+    en: What does a flashing amber traffic light mean?
+  options:
+    - ko: 우회전하는 차만 진행할 수 있고 직진은 할 수 없다.
+      en: You may turn right, but may not go straight on.
+    - ko: 정지선 직전에 일시정지한 다음에야 진행할 수 있다.
+      en: You may go on only after a full stop at the stop line.
+    - ko: 다른 교통이나 안전표지에 주의하면서 진행할 수 있다.
+      en: You may go on, paying attention to other traffic and signs.
+      correct: true
+    - ko: 곧 적색으로 바뀌므로 교차로에 들어가서는 안 된다.
+      en: You must not enter, as the light is about to turn red.
+  explanation:
+    ko: 황색 점멸에서는 다른 교통이나 안전표지의 표시에 주의하면서 진행할 수 있습니다. 신호 자체가 일시정지를 요구하는 것은 적색 점멸입니다.
+    en: A flashing amber light lets you go on while paying attention to other traffic and to signs. It is a flashing red light that itself demands a full stop.
+
+- id: Q0208
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2, rule annex 6]
+  text:
+    ko: 비보호좌회전 표지가 있고 화살표 신호가 없는 교차로에서 좌회전할 수 있는 때는?
+    en: An intersection has an unprotected left turn sign and no arrow light. When may you turn left?
+  options:
+    - ko: 녹색 등화이고 마주 오는 차에 방해가 되지 않을 때
+      en: On green, when you will not obstruct oncoming traffic
+      correct: true
+    - ko: 적색 등화이고 교차하는 도로에 차가 없을 때
+      en: On red, when there is no traffic on the cross road
+    - ko: 신호의 색과 관계없이 마주 오는 차가 없을 때
+      en: On any colour, when there is no oncoming traffic
+    - ko: 녹색 등화이고 마주 오는 차보다 먼저 방향지시등을 켰을 때
+      en: On green, when you have signalled before oncoming traffic arrives
+  explanation:
+    ko: 비보호좌회전은 녹색 등화에서 반대 방향의 차를 방해하지 않을 때 할 수 있습니다. 적색 등화에서 좌회전하면 다른 차가 없어도 신호 위반입니다.
+    en: An unprotected left turn is allowed on a green light, provided you do not obstruct oncoming traffic. Turning left on red is a signal offence even when the road is empty.
+
+- id: Q0209
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2, rule annex 5]
+  text:
+    ko: 사색 신호등에 적색 등화와 왼쪽 녹색 화살표가 함께 켜져 있다. 옳은 설명은?
+    en: A four-lamp signal shows a red light together with a green left arrow. What does it mean?
+  options:
+    - ko: 좌회전과 직진을 모두 할 수 있다.
+      en: You may either turn left or go straight on.
+    - ko: 좌회전은 할 수 있고 직진은 할 수 없다.
+      en: You may turn left but not go straight on.
+      correct: true
+    - ko: 적색이 우선하므로 좌회전도 할 수 없다.
+      en: Red takes precedence, so you may not turn left.
+    - ko: 좌회전하려면 먼저 일시정지를 해야 한다.
+      en: You must come to a full stop before turning left.
+  explanation:
+    ko: 녹색 화살표가 켜지면 그 방향으로 진행할 수 있고, 직진하는 차는 적색 등화에 따라 정지해야 합니다. 화살표 방향으로 가는 차는 적색이 함께 켜져 있어도 멈출 필요가 없습니다.
+    en: A green arrow lets you go in its direction, while the red light holds traffic going straight on. Traffic following the arrow need not stop for the red shown with it.
+
+- id: Q0210
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 화살표 신호의 뜻으로 옳은 것 2가지는?
+    en: Which two meanings of arrow signals are correct?
+  options:
+    - ko: "황색 화살표: 정지선 앞의 차도 서둘러 그 방향으로 진행한다."
+      en: "Steady amber arrow: hurry through that way if you are nearing the line."
+    - ko: "적색 화살표: 그 방향으로 가려는 차는 정지해야 한다."
+      en: "Steady red arrow: traffic going that way must stop."
+      correct: true
+    - ko: "황색 화살표 점멸: 주의하면서 그 방향으로 진행할 수 있다."
+      en: "Flashing amber arrow: you may go that way with care."
+      correct: true
+    - ko: "적색 화살표 점멸: 멈추지 않고 서행하여 그 방향으로 진행한다."
+      en: "Flashing red arrow: go that way slowly without stopping."
+  explanation:
+    ko: 적색 화살표는 그 방향의 정지를, 황색 화살표 점멸은 주의하며 진행할 수 있음을 뜻합니다. 황색 화살표에서는 아직 교차로에 들어가지 않았으면 정지해야 하고, 적색 화살표 점멸에서는 일시정지한 후 진행합니다.
+    en: A red arrow stops traffic going that way, and a flashing amber arrow lets it go with care. A steady amber arrow means stop unless you are already in the intersection, and a flashing red arrow means a full stop before going on.
+
+- id: Q0211
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 가변차로를 달리는 중 그 차로 위의 적색 ×표 등화가 깜박이기 시작했다. 옳은 행동은?
+    en: You are in a reversible lane when the red X above it starts to flash. What must you do?
+  options:
+    - ko: 일시정지한 후 같은 차로로 계속 진행한다.
+      en: Come to a full stop, then carry on in the lane.
+    - ko: 점멸이 끝날 때까지 같은 차로로 서행한다.
+      en: Drive slowly in the lane until the flashing ends.
+    - ko: 그 자리에 멈추어 녹색 화살표를 기다린다.
+      en: Stop where you are and wait for a green arrow.
+    - ko: 신속히 그 차로 밖으로 진로를 변경한다.
+      en: Move out of that lane promptly.
+      correct: true
+  explanation:
+    ko: 적색 ×표가 점멸하는 차로에는 들어갈 수 없고, 이미 들어가 있으면 신속히 그 차로 밖으로 진로를 바꿔야 합니다. 일시정지 후 진행할 수 있는 원형 적색 점멸과는 뜻이 다르며, 다닐 수 있는 차로는 녹색 하향 화살표로 표시됩니다.
+    en: You may not enter a lane under a flashing red X, and must leave it promptly if you are already in it. It differs from a round flashing red, which lets you go on after a stop. Open lanes are marked by a green downward arrow.
+
+- id: Q0212
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 4]
+  text:
+    ko: 등화 네 개가 가로 한 줄로 놓인 신호등의 배열을 왼쪽부터 옳게 나열한 것은?
+    en: From left to right, what is the order of the lamps on a signal with four in one horizontal row?
+  options:
+    - ko: 적색, 황색, 녹색 화살표, 녹색
+      en: Red, amber, green arrow, green
+      correct: true
+    - ko: 녹색 화살표, 녹색, 황색, 적색
+      en: Green arrow, green, amber, red
+    - ko: 적색, 녹색 화살표, 황색, 녹색
+      en: Red, green arrow, amber, green
+    - ko: 적색, 황색, 녹색, 녹색 화살표
+      en: Red, amber, green, green arrow
+  explanation:
+    ko: 가로형 사색 신호등은 왼쪽부터 적색, 황색, 녹색 화살표, 녹색의 순서입니다. 녹색 화살표는 맨 끝이 아니라 황색과 녹색 사이에 있습니다.
+    en: A horizontal four-lamp signal reads red, amber, green arrow, green from the left. The arrow sits between amber and green, not at either end.
+
+- id: Q0213
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 중앙버스전용차로에 버스 신호등이 따로 설치된 교차로이다. 버스 신호등은 녹색, 일반 차량 신호등은 적색일 때 일반 차로에서 직진하려는 차는?
+    en: A central bus lane has its own bus signal. It shows green while the main light is red. You are going straight on in an ordinary lane. What must you do?
+  options:
+    - ko: 버스 신호등에 따라 버스와 나란히 직진한다.
+      en: Go ahead alongside the buses, as the bus signal directs.
+    - ko: 버스전용차로로 진로를 바꾸어 직진한다.
+      en: Move into the bus lane and go ahead from there.
+    - ko: 일시정지한 후 버스에 주의하면서 직진한다.
+      en: Come to a full stop, then go ahead, watching for buses.
+    - ko: 차량 신호등에 따라 정지선 앞에 정지한다.
+      en: Stop at the line, as the main light directs.
+      correct: true
+  explanation:
+    ko: 버스 신호등은 버스전용차로에 있는 차에 대한 신호입니다. 일반 차로의 차는 버스 신호등이 녹색이어도 차량 신호등의 적색에 따라 정지해야 합니다.
+    en: A bus signal governs only the traffic in the bus lane. In an ordinary lane you must obey the main red light, even while the bus signal is green.
+
+- id: Q0214
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 5(2)]
+  text:
+    ko: 신호등은 녹색인데 교통정리를 하는 경찰공무원이 정지 신호를 하고 있다. 옳은 행동은?
+    en: The light is green, but a police officer directing traffic signals you to stop. What must you do?
+  options:
+    - ko: 신호가 서로 다르므로 서행하여 통과한다.
+      en: Drive through slowly, as the signals conflict.
+    - ko: 신호등에 따라 그대로 진행한다.
+      en: Go on, as the light directs.
+    - ko: 경찰공무원의 신호에 따라 정지한다.
+      en: Stop, as the officer directs.
+      correct: true
+    - ko: 일시정지한 후 다른 차가 없으면 진행한다.
+      en: Stop briefly, then go on if the way is clear.
+  explanation:
+    ko: 신호등과 교통정리를 하는 경찰공무원 등의 신호가 다르면 경찰공무원 등의 신호를 따라야 합니다. 녹색 등화를 이유로 진행하면 신호·지시 위반입니다.
+    en: When the lights and a police officer or police assistant directing traffic disagree, the person's signal prevails. Going on because the light is green is a signal offence.
+
+- id: Q0215
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 5(1), decree 6]
+  text:
+    ko: 운전자가 그 신호나 지시를 따라야 하는 경찰보조자 2가지는?
+    en: Which two count as police assistants, whose traffic signals you must obey by law?
+  options:
+    - ko: 등굣길 교통안전 봉사를 하는 학부모
+      en: A parent volunteering at a school crossing
+    - ko: 교통정리를 하는 모범운전자
+      en: A police-selected model driver directing traffic
+      correct: true
+    - ko: 아파트 출입구에서 차를 유도하는 경비원
+      en: A security guard waving vehicles out of a block of flats
+    - ko: 긴급 출동 중인 소방차를 유도하는 소방공무원
+      en: A firefighter guiding a fire engine on an emergency call
+      correct: true
+  explanation:
+    ko: 경찰보조자는 모범운전자, 훈련·작전 중인 부대의 이동을 유도하는 군사경찰, 긴급 용도로 운행하는 소방차·구급차를 유도하는 소방공무원입니다. 학부모 봉사자나 경비원에게는 법적인 신호 권한이 없습니다.
+    en: Police assistants are model drivers, military police guiding units on exercises or operations, and firefighters guiding fire engines or ambulances on emergency duty. Parent volunteers and security guards have no legal power to give traffic signals.
+
+- id: Q0216
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 7]
+  text:
+    ko: 경찰공무원이 내 차를 마주 보고 신호봉을 얼굴 앞에서 좌우로 흔들고 있다. 이 신호의 뜻은?
+    en: A police officer faces you and swings a signal baton from side to side in front of their face. What does this mean?
+  options:
+    - ko: 정지선에 정지하라.
+      en: Stop at the stop line.
+      correct: true
+    - ko: 서행하여 통과하라.
+      en: Drive through slowly.
+    - ko: 속도를 높여 빠져나가라.
+      en: Speed up.
+    - ko: 좌회전이나 우회전을 하라.
+      en: Turn left or right.
+  explanation:
+    ko: 좌우로 흔드는 신호봉과 경찰공무원의 얼굴을 마주 보는 차는 정지선에 정지해야 합니다. 진행이나 회전 신호는 가야 할 방향을 신호봉으로 가리키는 동작입니다.
+    en: Traffic facing an officer who swings the baton from side to side must stop at the stop line. To send you on or make you turn, the officer points the baton the way you are to go.
+
+- id: Q0217
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 25(1)]
+  text:
+    ko: 교차로에서 우회전하는 방법으로 옳은 것 2가지는?
+    en: Which two are correct when turning right at an intersection?
+  options:
+    - ko: 미리 도로의 우측 가장자리로 서행하면서 돈다.
+      en: Move to the right-hand edge in advance and turn slowly.
+      correct: true
+    - ko: 우측 차로가 밀리면 그 왼쪽 차로에서 크게 돈다.
+      en: Swing round from the next lane if the right-hand lane is queuing.
+    - ko: 녹색 신호에서는 속도를 줄이지 않고 돈다.
+      en: Keep your speed through the turn if the light is green.
+    - ko: 신호에 따라 정지하거나 진행하는 자전거에 주의한다.
+      en: Watch for cyclists who are waiting or moving with the signal.
+      correct: true
+  explanation:
+    ko: 우회전할 때에는 미리 우측 가장자리를 서행하면서 돌고, 신호에 따라 정지하거나 진행하는 보행자와 자전거 등에 주의해야 합니다. 녹색 신호이거나 차가 밀린다고 해서 이 방법이 달라지지는 않습니다.
+    en: Keep to the right-hand edge in advance, turn slowly, and watch for pedestrians and cyclists waiting or moving with the signal. Neither a green light nor a queue changes this.
+
+- id: Q0218
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 25(2), act 25(3)]
+  text:
+    ko: 자동차나 원동기장치자전거가 교차로에서 좌회전하는 원칙적인 방법은? (개인형 이동장치와 따로 지정된 곳은 제외)
+    en: Unless the police have designated otherwise, how must a car or a moped (other than a personal mobility device) turn left at an intersection?
+  options:
+    - ko: 중앙선을 따라 서행하며 교차로 중심 안쪽으로 돈다.
+      en: Approach slowly along the centre line and pass inside the centre point.
+      correct: true
+    - ko: 우측 가장자리로 서행하며 교차로 가장자리를 따라 돈다.
+      en: Approach slowly on the right and follow the edge of the intersection.
+    - ko: 교차로 직전에 중앙선을 넘어 가장 짧은 거리로 돈다.
+      en: Cross the centre line just before the intersection to cut the corner.
+    - ko: 중앙선을 따라 서행하며 교차로 중심 바깥쪽으로 돈다.
+      en: Approach slowly along the centre line and pass outside the centre point.
+  explanation:
+    ko: 좌회전은 미리 중앙선을 따라 서행하면서 교차로의 중심 안쪽을 이용합니다. 중심 바깥쪽은 시·도경찰청장이 지정한 곳에서 이용할 수 있고, 가장자리를 따라 도는 것은 자전거 등의 방법입니다.
+    en: To turn left, approach slowly along the centre line and pass inside the centre of the intersection. Passing outside it is for designated places, and following the edge is the method for bicycles and personal mobility devices.
+
+- id: Q0219
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 25(5)]
+  text:
+    ko: 신호는 녹색이지만 교차로 건너편이 막혀 있어, 들어가면 교차로 안에 멈추어 다른 차를 방해할 것 같다. 옳은 행동은?
+    en: The light is green, but the road beyond is jammed and you would end up blocking the intersection. What must you do?
+  options:
+    - ko: 비상점멸등을 켜고 교차로 가운데에서 기다린다.
+      en: Wait in the middle with your hazard lights on.
+    - ko: 녹색 신호이므로 앞차에 바짝 붙어 교차로에 들어간다.
+      en: Enter close behind the vehicle ahead, as the light is green.
+    - ko: 빠져나갈 공간이 생길 때까지 정지선 앞에서 기다린다.
+      en: Wait behind the stop line until there is room to get across.
+      correct: true
+    - ko: 정지선을 넘어 교차로 입구까지 나아가서 기다린다.
+      en: Move past the stop line and wait at the mouth of the intersection.
+  explanation:
+    ko: 앞의 상황 때문에 교차로 안에 멈추어 다른 차를 방해할 우려가 있으면 녹색 신호라도 들어가서는 안 됩니다. 정지선이 있는 곳에서는 정지선을 넘은 부분부터 교차로로 봅니다.
+    en: Even on green, you must not enter if the traffic ahead would leave you stopped in the intersection and in the way of others. For this rule, everything beyond the stop line counts as the intersection.
+
+- id: Q0220
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 25(4)]
+  text:
+    ko: 앞차가 교차로에서 우회전하려고 방향지시등을 켜고 속도를 줄였다. 뒤차 운전자의 의무로 옳은 것은?
+    en: The vehicle ahead signals and slows to turn right at an intersection. What is your duty as the driver behind?
+  options:
+    - ko: 앞차의 오른쪽 틈으로 먼저 빠져나간다.
+      en: Slip through the gap on its right before it turns.
+    - ko: 앞차의 진행을 방해하지 않는다.
+      en: Do not obstruct its turn.
+      correct: true
+    - ko: 직진이 우선이므로 앞차를 비키게 한다.
+      en: Make it move aside, as straight-on traffic has priority.
+    - ko: 교차로 안에서 앞차의 왼쪽으로 앞지른다.
+      en: Overtake it on the left inside the intersection.
+  explanation:
+    ko: 앞차가 좌회전이나 우회전 신호를 하면 뒤차는 그 진행을 방해해서는 안 됩니다. 뒤차가 직진한다고 해서 우선하는 것이 아니며, 오른쪽 틈으로 들어가면 도는 차와 부딪치기 쉽습니다.
+    en: When the vehicle ahead signals a turn, you must not obstruct it. Going straight on gives you no priority over it, and the gap on its right is exactly where it is about to go.
+
+- id: Q0221
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 25(6)]
+  text:
+    ko: 신호기가 없는 교차로에서 내가 가는 도로에만 양보 표지가 있다. 교차하는 도로의 왼쪽에서 차가 동시에 다가올 때 옳은 행동은?
+    en: At an intersection with no lights, only your road has a give-way sign. A vehicle is arriving from your left at the same moment. What must you do?
+  options:
+    - ko: 내가 직진한다면 그 차보다 먼저 진입한다.
+      en: Go first if you are heading straight on.
+    - ko: 그 차의 진행을 방해하지 않도록 양보한다.
+      en: Give way so that you do not obstruct it.
+      correct: true
+    - ko: 내가 우측 도로의 차이므로 먼저 진입한다.
+      en: Go first, because you are on its right.
+    - ko: 전조등으로 신호한 뒤 서행하며 먼저 진입한다.
+      en: Flash your headlights and go first, slowly.
+  explanation:
+    ko: 일시정지나 양보 표지가 있는 교차로에 들어갈 때에는 다른 차의 진행을 방해하지 않도록 일시정지하거나 양보해야 합니다. 양보 표지가 있는 쪽은 우측 도로에 있거나 직진한다는 이유로 먼저 갈 수 없습니다.
+    en: Where a stop or give-way sign faces you at an uncontrolled intersection, you must stop or give way so as not to obstruct other vehicles. Being on the right or going straight on does not override the sign.
+
+- id: Q0222
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 26(1)]
+  text:
+    ko: 교통정리가 없는 교차로에 직진으로 들어가려는데, 다른 차가 이미 교차로 안에서 좌회전하고 있다. 옳은 행동은?
+    en: You are about to go straight across an uncontrolled intersection. Another vehicle is already in it, turning left. What must you do?
+  options:
+    - ko: 직진이 좌회전보다 우선이므로 먼저 통과한다.
+      en: Go first, because going straight on outranks turning left.
+    - ko: 내 도로의 폭이 더 넓다면 먼저 통과한다.
+      en: Go first if yours is the wider road.
+    - ko: 그 차가 왼쪽 도로에서 왔다면 먼저 통과한다.
+      en: Go first if it came from the road on your left.
+    - ko: 이미 교차로에 들어가 있는 그 차에 진로를 양보한다.
+      en: Give way to it, because it is already in the intersection.
+      correct: true
+  explanation:
+    ko: 교통정리가 없는 교차로에서는 이미 들어가 있는 차에 진로를 양보해야 합니다. 직진, 우측 도로, 넓은 도로의 우선권은 이미 들어가 있는 차에는 내세울 수 없습니다.
+    en: At an uncontrolled intersection, give way to a vehicle that has already entered. Going straight on, coming from its right or being on the wider road does not let you push in front of it.
+
+- id: Q0223
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 26(3)]
+  text:
+    ko: 폭이 같은 두 도로가 만나고 신호나 표지가 없는 교차로에 직진하는 두 차가 동시에 들어가려 한다. 양보의 기준은?
+    en: Two vehicles going straight on reach an intersection of equally wide roads at the same time. There are no lights or signs. Who gives way?
+  options:
+    - ko: 속도가 느린 차가 빠른 차에 양보한다.
+      en: The driver of the slower vehicle
+    - ko: 우측 도로에서 오는 차에 양보한다.
+      en: The driver who has the other on their right
+      correct: true
+    - ko: 차체가 작은 차가 큰 차에 양보한다.
+      en: The driver of the smaller vehicle
+    - ko: 좌측 도로에서 오는 차에 양보한다.
+      en: The driver who has the other on their left
+  explanation:
+    ko: 교통정리가 없는 교차로에 동시에 들어가려는 차는 우측 도로의 차에 진로를 양보해야 합니다. 차의 크기나 속도는 우선순위와 관계없습니다.
+    en: When vehicles reach an uncontrolled intersection together, each gives way to the one on the road to its right. Size and speed have no bearing on priority.
+
+- id: Q0224
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 26(2)]
+  text:
+    ko: 좁은 도로에서 폭이 더 넓은 도로와 만나는, 교통정리가 없는 교차로에 들어가려 한다. 운전자의 의무 2가지는?
+    en: You are on a narrow road, approaching an uncontrolled intersection with a wider road. Which two must you do?
+  options:
+    - ko: 경음기를 울려 진입을 알린다.
+      en: Sound the horn to announce that you are entering.
+    - ko: 넓은 도로의 차보다 먼저 앞부분을 들이민다.
+      en: Get your front end in ahead of vehicles on the wider road.
+    - ko: 서행한다.
+      en: Drive slowly.
+      correct: true
+    - ko: 넓은 도로에서 들어오려는 차에 양보한다.
+      en: Give way to vehicles about to enter from the wider road.
+      correct: true
+  explanation:
+    ko: 교차하는 도로가 더 넓으면 서행하고, 넓은 도로에서 교차로에 들어가려는 차에 진로를 양보해야 합니다. 경음기를 울릴 의무는 없으며, 서둘러 앞부분을 들이미는 것은 양보 의무 위반입니다.
+    en: If the cross road is wider than yours, drive slowly and give way to vehicles about to enter from it. There is no duty to sound the horn, and nosing in ahead of them is a failure to give way.
+
+- id: Q0225
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 26(4)]
+  text:
+    ko: 폭이 같은 도로가 만나는, 교통정리가 없는 교차로에서 좌회전하려 한다. 진로를 양보해야 하는 차 2가지는?
+    en: You want to turn left at an uncontrolled intersection of equally wide roads. To which two vehicles must you give way?
+  options:
+    - ko: 맞은편에서 직진하려는 차
+      en: An oncoming vehicle going straight on
+      correct: true
+    - ko: 맞은편에서 우회전하려는 차
+      en: An oncoming vehicle turning right
+      correct: true
+    - ko: 내 뒤에서 좌회전하려고 따라오는 차
+      en: A vehicle behind you that is also turning left
+    - ko: 왼쪽 도로에서 나보다 늦게 도착하여 좌회전하려는 차
+      en: A vehicle arriving later from your left to turn left
+  explanation:
+    ko: 교통정리가 없는 교차로에서 좌회전하려는 차는 직진하거나 우회전하려는 차에 진로를 양보해야 합니다. 뒤따르는 차나 왼쪽에서 늦게 와 좌회전하려는 차에는 양보할 의무가 없습니다.
+    en: At an uncontrolled intersection, a driver turning left gives way to vehicles going straight on or turning right. There is no such duty to a vehicle behind you or to a later left-turner from your left.
+
+- id: Q0226
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 25-2(1), act 25-2(2)]
+  text:
+    ko: 회전교차로 통행 방법으로 옳은 것 2가지는?
+    en: Which two rules apply at a roundabout?
+  options:
+    - ko: 반시계 방향으로 통행한다.
+      en: Travel round it anticlockwise.
+      correct: true
+    - ko: 왼쪽 출구가 가까우면 시계 방향으로 돌 수 있다.
+      en: You may go clockwise if the exit on your left is nearer.
+    - ko: 진입할 때에는 속도를 높여 흐름에 합류한다.
+      en: Accelerate as you enter to merge with the flow.
+    - ko: 진입할 때에는 서행하거나 일시정지한다.
+      en: Drive slowly or come to a full stop when entering.
+      correct: true
+  explanation:
+    ko: 회전교차로에서는 반시계 방향으로 통행하고, 진입할 때에는 서행하거나 일시정지해야 합니다. 나갈 곳이 왼쪽에 있어도 시계 방향으로 질러갈 수 없고, 고속도로처럼 가속하여 합류하는 곳도 아닙니다.
+    en: Go round anticlockwise, and drive slowly or stop as you enter. You may not cut round clockwise to an exit on your left, and a roundabout is not joined by accelerating as on an expressway.
+
+- id: Q0227
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 25-2(2)]
+  text:
+    ko: 회전교차로에서 진입하려는 차와 이미 돌고 있는 차의 우선순위로 옳은 것은?
+    en: "Who has priority at a roundabout: a vehicle about to enter, or one already going round?"
+  options:
+    - ko: 이미 돌고 있는 차가 우선한다.
+      en: The one already going round
+      correct: true
+    - ko: 방향지시등을 먼저 켠 차가 우선한다.
+      en: Whichever signalled first
+    - ko: 우측에서 들어오는 진입 차가 우선한다.
+      en: The entering one, because it comes from the right
+    - ko: 진입로가 더 넓으면 진입 차가 우선한다.
+      en: The entering one, if its road is the wider
+  explanation:
+    ko: 회전교차로에 들어가려는 차는 이미 진행하고 있는 차에 진로를 양보해야 합니다. 일반 교차로의 우측 도로 우선이나 넓은 도로 우선을 내세울 수 없습니다.
+    en: A driver entering a roundabout must give way to vehicles already on it. The rules for ordinary intersections about traffic from the right or from a wider road do not change this.
+
+- id: Q0228
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [decree annex 2, act 38(1)]
+  text:
+    ko: 회전교차로에서 방향지시등을 사용하는 방법으로 옳은 것은?
+    en: How must you use your indicators at a roundabout?
+  options:
+    - ko: 진입할 때 왼쪽, 진출할 때 오른쪽을 켠다.
+      en: Left to enter, right to leave
+      correct: true
+    - ko: 진입할 때에는 켜지 않고 진출할 때 오른쪽을 켠다.
+      en: None to enter, right to leave
+    - ko: 진입할 때 오른쪽, 진출할 때 왼쪽을 켠다.
+      en: Right to enter, left to leave
+    - ko: 진입할 때와 진출할 때 모두 오른쪽을 켠다.
+      en: Right both to enter and to leave
+  explanation:
+    ko: 회전교차로에 진입할 때에는 30미터 이상 앞에서 왼쪽 방향지시등을, 진출할 때에는 오른쪽 방향지시등을 켭니다. 들어갈 때 차가 오른쪽으로 꺾이더라도 신호는 왼쪽입니다.
+    en: Signal left from at least 30 metres before entering a roundabout, and signal right as you leave. The entry signal is left even though you steer to the right to join.
+
+- id: Q0229
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [decree annex 2]
+  text:
+    ko: 일반도로의 교차로에서 좌회전할 때, 방향지시등은 교차로 가장자리에 이르기 전 최소 몇 미터 지점에서 켜야 하는가?
+    en: On an ordinary road, at least how far before the edge of an intersection must you signal a left turn?
+  options:
+    - ko: 10미터
+      en: 10 metres
+    - ko: 30미터
+      en: 30 metres
+      correct: true
+    - ko: 50미터
+      en: 50 metres
+    - ko: 100미터
+      en: 100 metres
+  explanation:
+    ko: 좌회전이나 우회전 신호는 교차로 가장자리에 이르기 전 30미터 이상의 지점에서 해야 합니다. 100미터는 고속도로에서의 기준입니다.
+    en: Signal a left or right turn at least 30 metres before the edge of the intersection. The 100 metre figure applies on expressways.
+
+- id: Q0230
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 38(1)]
+  text:
+    ko: 교차로에서 좌회전하려고 켠 방향지시등은 언제까지 켜 두어야 하는가?
+    en: You have signalled to turn left at an intersection. Until when must you keep the signal on?
+  options:
+    - ko: 정지선을 넘어 운전대를 돌리기 시작할 때까지
+      en: Until you cross the stop line and start to steer
+    - ko: 녹색 화살표 신호가 켜질 때까지
+      en: Until the green arrow comes on
+    - ko: 좌회전을 마칠 때까지
+      en: Until you have completed the turn
+      correct: true
+    - ko: 좌회전 전용 차로에 들어설 때까지
+      en: Until you are in the left-turn lane
+  explanation:
+    ko: 방향 전환이나 진로 변경의 신호는 그 행위가 끝날 때까지 계속해야 합니다. 좌회전 전용 차로에 있거나 화살표 신호를 받았다고 해서 신호 의무가 없어지지 않습니다.
+    en: A signal must continue until the manoeuvre is over. Being in a left-turn lane or having a green arrow does not end the duty.
+
+- id: Q0231
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [decree annex 2]
+  text:
+    ko: 왼쪽 방향지시등을 켜야 하는 경우 2가지는?
+    en: For which two manoeuvres must you use the left indicator?
+  options:
+    - ko: 같은 차로를 유지하며 왼쪽으로 굽은 길을 돌 때
+      en: Following a left-hand bend in your own lane
+    - ko: 유턴할 때
+      en: Making a U-turn
+      correct: true
+    - ko: 왼쪽 차로로 진로를 바꿀 때
+      en: Moving into the lane on your left
+      correct: true
+    - ko: 뒤차에게 앞질러 가라고 알릴 때
+      en: Inviting the vehicle behind to overtake
+  explanation:
+    ko: 좌회전, 횡단, 유턴, 왼쪽으로의 진로 변경에는 왼쪽 방향지시등을 켭니다. 차로를 따라 굽은 길을 도는 것은 진로 변경이 아니며, 뒤차에게 앞지르기를 시킬 때의 신호는 팔을 수평으로 펴서 손을 앞뒤로 흔드는 것입니다.
+    en: Signal left to turn left, cross the road, make a U-turn or move to the left. Following a bend is not a change of course, and the signal to be overtaken is a level arm with the hand waved back and forth.
+
+- id: Q0232
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [decree annex 2]
+  text:
+    ko: 앞차 운전자가 왼팔을 차체 왼쪽 밖으로 내어 팔꿈치를 굽혀 수직으로 올렸다. 이 수신호의 뜻은?
+    en: The driver ahead puts their left arm out on the left and bends it straight up at the elbow. What does this signal mean?
+  options:
+    - ko: 우회전하거나 오른쪽으로 진로를 바꾸겠다.
+      en: I am turning or moving to the right.
+      correct: true
+    - ko: 좌회전하거나 왼쪽으로 진로를 바꾸겠다.
+      en: I am turning or moving to the left.
+    - ko: 내 차를 앞질러 먼저 가라.
+      en: Please overtake me.
+    - ko: 속도를 줄여 이 자리에 정지하겠다.
+      en: I am going to slow down and stop here.
+  explanation:
+    ko: 왼팔을 내어 팔꿈치를 수직으로 굽혀 올리는 것은 우회전이나 오른쪽 진로 변경의 신호입니다. 좌회전 신호는 왼팔을 수평으로 펴서 내미는 것입니다.
+    en: The left arm bent upwards at the elbow signals a right turn or a move to the right. For a left turn, the left arm is held straight out.
+
+- id: Q0233
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [decree annex 2]
+  text:
+    ko: 운전자의 수신호와 그 뜻이 옳게 연결된 것 2가지는?
+    en: Which two arm signals by a driver are matched with the right meaning?
+  options:
+    - ko: "팔을 45도 밑으로 편다: 정지"
+      en: "Arm held still, 45 degrees downwards: stopping"
+      correct: true
+    - ko: "팔을 수평으로 펴서 손을 앞뒤로 흔든다: 후진"
+      en: "Arm level, hand waved back and forth: reversing"
+    - ko: "팔을 45도 밑으로 펴서 위아래로 흔든다: 서행"
+      en: "Arm 45 degrees downwards, waved up and down: slowing"
+      correct: true
+    - ko: "왼팔을 수평으로 편다: 정지"
+      en: "Left arm held still and level: stopping"
+  explanation:
+    ko: 팔을 45도 밑으로 펴면 정지, 그 상태에서 위아래로 흔들면 서행입니다. 팔을 수평으로 펴서 손을 앞뒤로 흔드는 것은 뒤차에게 앞지르기를 시키는 신호이고, 왼팔을 수평으로 펴는 것은 좌회전 등의 신호입니다.
+    en: An arm held 45 degrees downwards means stopping, and waving it up and down means slowing. A level arm with the hand waved back and forth invites overtaking, and a still, level left arm signals a turn or move to the left.
+
+- id: Q0234
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 24(1)]
+  text:
+    ko: 신호기가 없는 철길 건널목에서 차단기는 올라가 있고 경보기는 울리지 않는다. 옳은 통과 방법은?
+    en: A level crossing has no signal lights. The barrier is up and the alarm is silent. How must you cross?
+  options:
+    - ko: 앞차가 안전을 확인하고 통과하면 바로 뒤따라 통과한다.
+      en: Follow straight after a vehicle that has checked and crossed.
+    - ko: 차단기가 올라가 있으므로 좌우를 보며 서행하여 통과한다.
+      en: Cross slowly, looking both ways, since the barrier is up.
+    - ko: 건널목 앞에서 일시정지하여 안전을 확인한 후 통과한다.
+      en: Come to a full stop before it, check it is safe, then cross.
+      correct: true
+    - ko: 선로 위에 머무는 시간이 짧도록 속도를 높여 통과한다.
+      en: Speed up so as to spend less time on the tracks.
+  explanation:
+    ko: 철길 건널목 앞에서는 일시정지하여 안전을 확인한 후 통과해야 합니다. 차단기가 올라가 있거나 앞차가 지나갔다는 것은 정지를 생략할 이유가 되지 않습니다.
+    en: You must come to a full stop before a level crossing and check that it is safe. A raised barrier, or a vehicle crossing ahead of you, is no reason to skip the stop.
+
+- id: Q0235
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 24(1)]
+  text:
+    ko: 철길 건널목을 일시정지하지 않고 통과할 수 있는 경우는?
+    en: When may you go over a level crossing without first coming to a full stop?
+  options:
+    - ko: 열차 운행이 끝난 심야 시간대에 지나는 경우
+      en: When it is late at night and trains have stopped running
+    - ko: 신호기가 표시하는 진행 신호에 따르는 경우
+      en: When a signal at the crossing shows that you may go
+      correct: true
+    - ko: 열차가 방금 지나가 차단기가 올라간 경우
+      en: When a train has just passed and the barrier has risen
+    - ko: 시야가 트여 열차가 없는 것이 분명한 경우
+      en: When the view is open and there is clearly no train
+  explanation:
+    ko: 신호기 등이 표시하는 신호에 따를 때에는 정지하지 않고 건널목을 통과할 수 있습니다. 열차가 보이지 않거나 다니지 않을 시간이라는 운전자의 판단은 예외가 아닙니다.
+    en: You may cross without stopping when you are following a signal that lets you go. Your own judgement that no train is in sight or due is not an exception.
+
+- id: Q0236
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 24(2)]
+  text:
+    ko: 철길 건널목에 들어가서는 안 되는 경우 2가지는?
+    en: In which two cases are you forbidden to enter a level crossing?
+  options:
+    - ko: 차단기가 내려오려고 할 때
+      en: The barrier is about to come down.
+      correct: true
+    - ko: 차단기는 올라가 있으나 경보기가 울리고 있을 때
+      en: The barrier is up but the alarm is sounding.
+      correct: true
+    - ko: 차단기가 설치되어 있지 않을 때
+      en: The crossing has no barrier.
+    - ko: 건널목을 지키는 안내원이 자리에 없을 때
+      en: The crossing has no attendant on duty.
+  explanation:
+    ko: 차단기가 내려져 있거나 내려지려고 할 때, 경보기가 울리는 동안에는 건널목에 들어갈 수 없습니다. 차단기나 안내원이 없는 건널목은 일시정지하여 안전을 확인한 후 통과하면 됩니다.
+    en: You must not enter while the barrier is down or about to come down, or while the alarm sounds. A crossing with no barrier or attendant may be crossed after a full stop and a check.
+
+- id: Q0237
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 24(3)]
+  text:
+    ko: 철길 건널목 안에서 차가 고장 나 움직일 수 없게 되었다. 법에서 정한 조치로 옳은 것은?
+    en: Your vehicle breaks down on a level crossing and cannot be moved. What does the law require?
+  options:
+    - ko: 즉시 승객을 대피시키고 철도공무원이나 경찰에 알린다.
+      en: Get passengers clear at once and alert railway staff or the police.
+      correct: true
+    - ko: 먼저 보험회사에 연락하고 차 옆에서 견인차를 기다린다.
+      en: Call your insurer first and wait by the vehicle for a tow truck.
+    - ko: 승객을 태운 채 비상점멸등을 켜고 시동을 계속 걸어 본다.
+      en: Keep passengers aboard, put the hazard lights on and try to restart.
+    - ko: 고장 원인을 살펴보고 경보기가 울리면 승객을 대피시킨다.
+      en: Look for the fault, and get passengers clear if the alarm sounds.
+  explanation:
+    ko: 건널목 안에서 운행할 수 없게 되면 즉시 승객을 대피시키고, 비상신호기 등으로 철도공무원이나 경찰공무원에게 알려야 합니다. 수리나 견인 요청을 먼저 하면 열차를 세울 시간을 놓칩니다.
+    en: Get passengers clear at once, then alert railway staff or the police by the emergency signal or any other means. Trying repairs or calling for a tow first wastes the time needed to stop a train.
+
+- id: Q0238
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 31(2), act 31(1)]
+  text:
+    ko: 신호기와 표지가 없고 건물에 가려 좌우를 확인할 수 없는 교차로에 들어가는 방법으로 옳은 것은?
+    en: Buildings block your view to both sides at an intersection with no lights or signs. How must you enter it?
+  options:
+    - ko: 경음기를 울리고 반응이 없으면 그대로 들어간다.
+      en: Sound the horn and carry on if nobody responds.
+    - ko: 내 도로가 더 넓으면 속도를 유지한다.
+      en: Keep your speed if yours is the wider road.
+    - ko: 일시정지하여 안전을 확인한 후 들어간다.
+      en: Come to a full stop and check that it is safe before entering.
+      correct: true
+    - ko: 즉시 멈출 수 있는 속도로 계속 서행한다.
+      en: Keep rolling, slowly enough to stop at once.
+  explanation:
+    ko: 교통정리가 없는 교차로에서는 서행이 기본이지만, 좌우를 확인할 수 없거나 교통이 빈번하면 일시정지해야 합니다. 내 도로가 더 넓어도 마찬가지입니다.
+    en: Driving slowly is the basic rule at an uncontrolled intersection, but you must come to a full stop if you cannot see to the sides or it is busy. This holds even on the wider road.
+
+- id: Q0239
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 18(3)]
+  text:
+    ko: 길가의 건물 주차장에서 나와 도로에 들어가려 한다. 보도는 없다. 옳은 방법은?
+    en: You are leaving a roadside car park to join a road that has no pavement. What must you do?
+  options:
+    - ko: 출차 경보등이 울리면 우선권이 있으므로 바로 나간다.
+      en: Drive straight out, as the exit warning light gives you priority.
+    - ko: 도로의 차와 속도를 맞추도록 가속하며 들어간다.
+      en: Accelerate out to match the speed of the traffic.
+    - ko: 방향지시등을 켰다면 멈추지 않고 서행한다.
+      en: Move out slowly without stopping, provided you have signalled.
+    - ko: 일단 정지한 후 안전을 확인하면서 서행한다.
+      en: Stop first, then move out slowly while checking it is safe.
+      correct: true
+  explanation:
+    ko: 길가의 건물이나 주차장에서 도로에 들어갈 때에는 일단 정지한 후 안전한지 확인하면서 서행해야 합니다. 방향지시등이나 출차 경보등은 정지를 대신하지 못합니다.
+    en: When joining a road from a building or car park, stop first and then drive slowly while checking that it is safe. An indicator or an exit warning light does not replace the stop.
+
+- id: Q0240
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 원형 황색 등화가 켜져 있을 때의 우회전에 관한 설명으로 옳은 것은? (우회전 신호등은 없다)
+    en: Which is true of turning right while a steady round amber light shows? (There is no right-turn light.)
+  options:
+    - ko: 우회전할 수 없으므로 다음 녹색 등화를 기다려야 한다.
+      en: You may not turn, and must wait at the line for the next green light.
+    - ko: 비보호좌회전 표지가 있는 교차로에서만 우회전할 수 있다.
+      en: You may turn only where there is an unprotected left turn sign.
+    - ko: 우회전할 수 있고 횡단하는 보행자보다 차가 우선한다.
+      en: You may turn, and have priority over pedestrians who are crossing.
+    - ko: 우회전할 수 있으나 보행자의 횡단을 방해하지 못한다.
+      en: You may turn, but must not obstruct pedestrians who are crossing.
+      correct: true
+  explanation:
+    ko: 황색 등화에서도 우회전은 할 수 있으며, 이때 보행자의 횡단을 방해해서는 안 됩니다. 황색이 정지 신호라는 점 때문에 우회전까지 금지된다고 혼동하기 쉽습니다.
+    en: You may turn right on a steady amber light, as long as you do not obstruct pedestrians who are crossing. Amber stops other movements, but it does not forbid a right turn.
+
+- id: Q0241
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 2]
+  text:
+    ko: 직진·우회전 겸용 차로의 맨 앞에서 직진하려고 적색 신호를 기다리는데, 우회전하려는 뒤차가 경음기를 울린다. 옳은 행동은?
+    en: You are first in a lane for both straight-on and right-turning traffic, waiting at a red light to go straight on. A driver behind sounds the horn to turn right. What should you do?
+  options:
+    - ko: 교차로 안으로 조금 들어가 길을 터 준다.
+      en: Edge into the intersection to let the driver by.
+    - ko: 좌우에 차가 없으면 직진하여 차로를 비운다.
+      en: Go straight on to clear the lane if nothing is coming.
+    - ko: 정지선을 넘어 횡단보도 위로 비켜 준다.
+      en: Move forward onto the crossing to make room.
+    - ko: 정지선을 넘지 않고 그 자리에서 녹색 신호를 기다린다.
+      en: Stay where you are behind the stop line and wait for the green light.
+      correct: true
+  explanation:
+    ko: 적색 등화에서 직진할 차는 정지선 직전에 정지해 있어야 합니다. 우회전하려는 뒤차에 길을 내줄 의무는 없고, 비켜 주려고 정지선을 넘는 것도 신호에 어긋납니다.
+    en: On red, a vehicle going straight on must stay behind the stop line. You have no duty to make room for a right-turner behind, and crossing the line to do so disobeys the signal.
+
+- id: Q0242
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 38(1), decree annex 2]
+  text:
+    ko: 도로교통법상 손이나 방향지시기 또는 등화로 신호를 해야 하는 경우 2가지는?
+    en: For which two actions does the law require a signal by arm, indicator or lamp?
+  options:
+    - ko: 교차로를 그대로 직진할 때
+      en: Going straight on at an intersection
+    - ko: 같은 차로에서 속도를 높일 때
+      en: Speeding up in the same lane
+    - ko: 후진할 때
+      en: Reversing
+      correct: true
+    - ko: 서행하거나 정지할 때
+      en: Slowing or stopping
+      correct: true
+  explanation:
+    ko: 방향 전환과 진로 변경뿐 아니라 서행, 정지, 후진할 때에도 신호를 해야 하며, 제동등이나 후진등이 그 신호가 됩니다. 그대로 직진하거나 같은 차로에서 가속할 때의 신호는 정해져 있지 않습니다.
+    en: Besides turns and lane changes, you must signal when slowing, stopping or reversing, which the brake and reversing lamps can do for you. No signal is laid down for going straight on or speeding up.
