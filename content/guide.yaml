@@ -1,0 +1,140 @@
+# A fact without `classes` shows for every class. Each has a `source`, is `reported`, or describes this app.
+# {passMark}, {questions}, {minutes} and {rightAnswers} come from src/domain/scoring.ts.
+summaries:
+  MOPED:
+    ko: 원동기장치자전거면허는 16세부터 받을 수 있습니다. 학과시험에서 100점 만점에 {passMark}점 이상을 받은 뒤 기능시험에 합격하면 됩니다.
+    en: You can get a moped licence from the age of 16. Score {passMark} or more out of 100 in the written test, then pass the course test.
+  C2:
+    ko: 제2종 보통면허는 18세부터 받을 수 있습니다. 학과시험에서 100점 만점에 {passMark}점 이상을 받은 뒤 기능시험과 도로주행시험에 합격하면 됩니다.
+    en: You can get a class 2 ordinary licence from the age of 18. Score {passMark} or more out of 100 in the written test, then pass the course test and the road test.
+  C1:
+    ko: 제1종 보통면허는 18세부터 받을 수 있습니다. 학과시험에서 100점 만점에 {passMark}점 이상을 받은 뒤 기능시험과 도로주행시험에 합격하면 됩니다.
+    en: You can get a class 1 ordinary licence from the age of 18. Score {passMark} or more out of 100 in the written test, then pass the course test and the road test.
+  LARGE_SPECIAL:
+    ko: 제1종 또는 제2종 보통면허가 있으면 대형·특수면허의 학과시험은 면제됩니다. 학과시험을 보아야 하는 경우에는 100점 만점에 {passMark}점 이상이 합격입니다.
+    en: If you hold a class 1 or class 2 ordinary licence, you skip the written test for a large or special licence. If you do have to take it, the pass mark is {passMark} out of 100.
+
+figures:
+  - value: '{passMark}'
+    label: { ko: 합격 점수, en: Pass mark }
+  - value: '{questions}'
+    label: { ko: 문항 수(비공식), en: Questions (reported) }
+  - value: '{minutes}'
+    label: { ko: '시간(분, 비공식)', en: Minutes (reported) }
+
+sections:
+  eligibility:
+    title: { ko: 응시 자격, en: Who can take it }
+    facts:
+      - classes: [LARGE_SPECIAL]
+        source: [decree 51, decree annex 3]
+        ko: 제1종 또는 제2종 보통면허가 있으면 학과시험이 면제됩니다. 적성검사와 기능시험은 받아야 합니다.
+        en: Holders of a class 1 or class 2 ordinary licence are exempt from the written test. They still take the physical and the course test.
+      - classes: [MOPED]
+        source: [act 82(1)]
+        ko: 16세 이상이어야 합니다.
+        en: You must be 16 or older.
+      - classes: [C2, C1]
+        source: [act 82(1)]
+        ko: 18세 이상이어야 합니다.
+        en: You must be 18 or older.
+      - classes: [LARGE_SPECIAL]
+        source: [act 82(1)]
+        ko: 19세 이상이고, 자동차 운전경험이 1년 이상이어야 합니다. 이륜자동차 운전경험은 포함되지 않습니다.
+        en: You must be 19 or older, with at least a year's experience of driving a motor vehicle. Motorcycles do not count.
+      - classes: [MOPED, C2]
+        source: [decree 45(1)]
+        ko: 두 눈을 동시에 뜨고 잰 시력(교정시력 포함)이 0.5 이상이어야 합니다. 한쪽 눈을 보지 못하면 다른 쪽 눈이 0.6 이상이어야 합니다.
+        en: Your eyesight must be 0.5 or better with both eyes open; glasses and lenses count. If you see with one eye only, it must be 0.6 or better.
+      - classes: [C1, LARGE_SPECIAL]
+        source: [decree 45(1)]
+        ko: 두 눈을 동시에 뜨고 잰 시력(교정시력 포함)이 0.8 이상이고, 두 눈이 각각 0.5 이상이어야 합니다.
+        en: Your eyesight must be 0.8 or better with both eyes open, and 0.5 or better in each eye; glasses and lenses count.
+      - classes: [C1]
+        source: [decree 45(1), decree 45(2)]
+        ko: 한쪽 눈을 보지 못하면 다른 쪽 눈의 시력이 0.8 이상이고 시야 기준을 갖추었다는 의사의 진단서가 필요합니다.
+        en: If you see with one eye only, you need a doctor's certificate that it is 0.8 or better and meets the standard for field of vision.
+      - source: [decree 45(1)]
+        ko: 붉은색, 녹색, 노란색을 구별할 수 있어야 합니다.
+        en: You must be able to tell red, green and yellow apart.
+      - classes: [LARGE_SPECIAL]
+        source: [decree 45(1)]
+        ko: 55데시벨(보청기 사용 시 40데시벨)의 소리를 들을 수 있어야 합니다.
+        en: You must be able to hear a sound of 55 decibels, or 40 with a hearing aid.
+      - source: [act 82(1)]
+        ko: 외국인은 외국인등록(면제된 사람 제외)이나 국내거소신고가 되어 있어야 합니다.
+        en: Foreign nationals need to have registered as foreign residents (unless exempt) or, as overseas Koreans, reported their residence.
+      - classes: [C1]
+        source: [decree annex 3]
+        ko: 제2종 보통면허가 있으면 학과시험과 기능시험이 면제됩니다.
+        en: Holders of a class 2 ordinary licence are exempt from the written test and the course test.
+
+  bring:
+    title: { ko: 준비물, en: What to bring }
+    facts:
+      - source: [rule 57(1)]
+        ko: 신분증. 원하면 지문 대조로 본인 확인을 대신할 수 있습니다.
+        en: Your ID. You may ask for a fingerprint check instead.
+      - classes: [MOPED, C2, C1]
+        source: [rule 57(1)]
+        ko: 응시원서와 질병·신체에 관한 신고서.
+        en: The application form, with its health declaration.
+      - classes: [LARGE_SPECIAL]
+        source: [rule 57(1)]
+        ko: 응시원서와 병력신고서.
+        en: The application form, with its declaration of medical history.
+      - source: [rule 57(1)]
+        ko: 6개월 이내에 모자를 벗고 배경 없이 찍은 3.5 × 4.5 cm 컬러사진 3장.
+        en: Three colour photos, 3.5 × 4.5 cm, taken in the last six months with no hat and a plain background.
+      - source: [decree 45(2), rule 57(1)]
+        ko: 신체검사서. 2년 이내의 건강검진 결과에 필요한 항목이 들어 있으면 그것으로 대신할 수 있습니다.
+        en: The report of your physical. A national health check from the last two years can replace it, if it covers the same points.
+      - classes: [MOPED]
+        reported: true
+        ko: 학과시험 수수료 8,000원(2026년 6월 기준).
+        en: The written test's fee, 8,000 won as of June 2026.
+      - classes: [C2, C1, LARGE_SPECIAL]
+        reported: true
+        ko: 학과시험 수수료 10,000원(2026년 6월 기준).
+        en: The written test's fee, 10,000 won as of June 2026.
+
+  procedure:
+    title: { ko: 시험 절차, en: Procedure }
+    facts:
+      - classes: [C2, C1]
+        source: [decree 50]
+        reported: true
+        ko: 교통안전교육, 신체검사, 학과시험, 기능시험, 연습면허 발급, 도로주행시험 순으로 진행됩니다.
+        en: The order is safety education, physical, written test, course test, learner permit, road test.
+      - classes: [MOPED, LARGE_SPECIAL]
+        source: [decree 50]
+        reported: true
+        ko: 교통안전교육, 신체검사, 학과시험, 기능시험 순으로 진행됩니다. 도로주행시험은 없습니다.
+        en: The order is safety education, physical, written test, course test. There is no road test.
+      - source: [act 73(1), decree 37(1)]
+        ko: 학과시험 전에 교통안전교육을 1시간 받습니다. 자동차운전 전문학원에서 학과교육을 수료했다면 받지 않아도 됩니다.
+        en: Take one hour of traffic safety education before the written test, unless you have finished the classroom course of a designated driving school.
+      - reported: true
+        ko: 학과시험은 컴퓨터로 {minutes}분 동안 {questions}문항을 풉니다. 한국어, 영어, 중국어, 베트남어 중에서 고를 수 있습니다(2026년 말 기준).
+        en: The written test is {questions} questions in {minutes} minutes on a computer, in Korean, English, Chinese or Vietnamese, as of late 2026.
+      - source: [rule 64(1)]
+        ko: 결과는 특별한 사정이 없으면 시험 당일에 발표됩니다.
+        en: The result normally comes on the same day.
+      - source: [act 84-2]
+        ko: 부정행위를 하면 시험이 무효가 되고 2년간 응시할 수 없습니다.
+        en: Cheating voids the test and bars you from it for two years.
+
+  passing:
+    title: { ko: 합격 기준, en: Passing }
+    facts:
+      - source: [decree 50(2)]
+        ko: 100점 만점에 {passMark}점 이상이면 합격입니다.
+        en: You pass with {passMark} or more out of 100.
+      - source: [decree 50(6)]
+        ko: 학과시험 합격은 합격한 날부터 1년간 유효합니다.
+        en: A pass in the written test lasts for one year from the day you pass.
+      - reported: true
+        ko: 실제 시험은 문항마다 배점이 2점, 3점, 5점으로 다르고, 보기가 5개인 그림 문항과 동영상 1문항이 나옵니다. 공식 자료로는 확인하지 못했습니다.
+        en: The real paper gives 2, 3 or 5 points a question, and has picture questions with five options and one video question. We found no official source for this.
+      - ko: 이 앱의 모의고사는 모든 문항의 배점이 같아 {questions}문항 중 {rightAnswers}문항을 맞히면 합격입니다. 실제 시험 점수와는 다를 수 있습니다.
+        en: This app's mock exams weigh all questions equally, so {rightAnswers} right out of {questions} is a pass. Your score in the real test may differ.

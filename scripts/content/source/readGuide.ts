@@ -1,0 +1,35 @@
+import { boolean } from 'yup';
+import { LANGUAGES, LICENCE_CLASSES } from '../../../src/domain/bank';
+import type { GuideSection, Language, LicenceClass } from '../../../src/domain/bank';
+import { citationList, classList, fields, listOf, MISSING, text, wording } from './fields';
+import { readYaml } from './yamlFile';
+
+export const SECTION_IDS: GuideSection['id'][] = ['eligibility', 'bring', 'procedure', 'passing'];
+
+type Bilingual = Record<Language, string>;
+type SourceFact = Bilingual & { classes?: LicenceClass[]; source?: string[]; reported?: boolean };
+
+export type SourceGuide = {
+  summaries: Record<LicenceClass, Bilingual>;
+  figures: { value: string; label: Bilingual }[];
+  sections: Record<GuideSection['id'], { title: Bilingual; facts: SourceFact[] }>;
+};
+
+const bilingual = wording(LANGUAGES).required(MISSING);
+
+const section = fields({
+  title: bilingual,
+  facts: listOf(wording(LANGUAGES, { classes: classList, source: citationList, reported: boolean() })).required(
+    MISSING,
+  ),
+}).required(MISSING);
+
+const guideSchema = fields({
+  summaries: fields(Object.fromEntries(LICENCE_CLASSES.map((licence) => [licence, bilingual]))).required(MISSING),
+  figures: listOf(fields({ value: text().required(MISSING), label: bilingual })).required(MISSING),
+  sections: fields(Object.fromEntries(SECTION_IDS.map((id) => [id, section]))).required(MISSING),
+}).required('is empty');
+
+export function readGuide(path: string): SourceGuide {
+  return readYaml<SourceGuide>(path, guideSchema);
+}
