@@ -1,0 +1,80 @@
+import { COLOUR } from './palette';
+import { FAR, box, circle, outline, place, rect, shape, stroke, text, through } from './svg';
+import type { Point } from './svg';
+
+/** `solid-dashed` is a pair of lines with the solid one on the left of the picture. */
+export type LineStyle = 'solid' | 'dashed' | 'double' | 'solid-dashed' | 'dashed-solid';
+
+type Span = readonly [from: number, to: number];
+
+/** A line painted along a road that runs up the picture. */
+export function roadLine(x: number, style: LineStyle, colour: string, [from, to]: Span = [-FAR, FAR]): string {
+  const strands = style === 'double' ? ['solid', 'solid'] : style.split('-');
+  return strands
+    .map((strand, index) => {
+      const offset = (index - (strands.length - 1) / 2) * 5;
+      const dashes = { 'stroke-dasharray': strand === 'dashed' ? '16 14' : 'none' };
+      return stroke(`M${x + offset} ${from}V${to}`, colour, 2.2, dashes);
+    })
+    .join('');
+}
+
+export function stopLine([left, right]: Span, y: number): string {
+  return rect([left, y - 2], right - left, 4, COLOUR.white);
+}
+
+export function zebra([left, right]: Span, y: number, colour: string = COLOUR.white): string {
+  const count = Math.round((right - left) / 9);
+  const step = (right - left) / count;
+  return Array.from({ length: count }, (_, index) => box([left + (index + 0.5) * step, y], 5, 22, colour)).join('');
+}
+
+const LANE_ARROWS = {
+  straight: { stem: 'M0 14V-5', head: 'M-4.5 -4L0 -16L4.5 -4Z' },
+  left: { stem: 'M4 14V0Q4 -6 -3 -6', head: 'M-2 -12L-11 -6L-2 0Z' },
+  right: { stem: 'M-4 14V0Q-4 -6 3 -6', head: 'M2 -12L11 -6L2 0Z' },
+  straightRight: { stem: 'M-4 14V-5M-4 9Q-4 3 3 3', head: 'M-8.5 -4L-4 -16L0.5 -4ZM3 -2L11 3L3 8Z' },
+  uTurn: { stem: 'M6 14V-6A6 6 0 0 0 -6 -6V0', head: 'M-11 -1L-6 10L-1 -1Z' },
+} as const;
+
+export function laneArrow(at: Point, kind: keyof typeof LANE_ARROWS, heading = 0): string {
+  const { stem, head } = LANE_ARROWS[kind];
+  return place(at, [stroke(stem, COLOUR.white, 3), shape(head, COLOUR.white)], heading);
+}
+
+export function roadWords([x, y]: Point, lines: string[], size = 11): string {
+  return lines.map((line, index) => text([x, y + index * (size + 2)], line, size, COLOUR.white)).join('');
+}
+
+export function bicycleSymbol(at: Point): string {
+  const wheels = [-6, 6].map((x) => circle([x, 2], 4, 'none', outline(COLOUR.white, 1.3)));
+  return place(at, [...wheels, stroke('M-6 2L-3 -4H4L0 2ZM6 2L3 -7H6M0 2L-4 -6', COLOUR.white, 1.2)]);
+}
+
+/** The yellow box with a hatched border in which no vehicle may stop. */
+export function keepClearBox(half: number): string {
+  const ticks = [];
+  for (let x = -half + 4; x <= half - 12; x += 10) ticks.push(`M${x} ${-half}l8 8`);
+  const side = stroke(`M${-half} ${-half}H${half}${ticks.join('')}`, COLOUR.yellow, 1.8);
+  return [0, 90, 180, 270].map((heading) => place([0, 0], [side], heading)).join('');
+}
+
+/** A hatched safety zone, one lane wide, that narrows to its left edge at the top. */
+export function safetyZone([left, right]: Span, [top, bottom]: Span): string {
+  const width = right - left;
+  const edge = through([
+    [left, top],
+    [right, top + width],
+    [right, bottom],
+    [left, bottom],
+  ]);
+  const hatching = [];
+  for (let y = top + 14; y < bottom - width; y += 14) hatching.push(`M${left} ${y}l${width} ${width}`);
+  return stroke(`${edge}Z${hatching.join('')}`, COLOUR.yellow, 2.2);
+}
+
+/** The row of white blocks that replaces the centre line where U-turns are allowed. */
+export function uTurnZone([from, to]: Span): string {
+  const blocks = stroke(`M0 ${from + 4}V${to}`, COLOUR.white, 5, { 'stroke-dasharray': '6 6' });
+  return rect([-5, from], 10, to - from, COLOUR.asphalt) + blocks;
+}
