@@ -51,6 +51,7 @@ export const LANES: Record<string, string> = {
   ]),
   'road-bus-lane-turn.svg': diagram({ centre: [36, 0], zoom: 1.2 }, [
     road({ lanes: 3, divider: 'none' }),
+    rect([3 * LANE + 1, -118], FAR, 72, COLOUR.pavement),
     rect([3 * LANE - 2, -104], FAR, 44, COLOUR.asphalt),
     roadLine(LANE, 'dashed', COLOUR.white),
     roadLine(2 * LANE, 'dashed', COLOUR.busLane, [-136, -4]),
