@@ -1,0 +1,952 @@
+- id: Q0001
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule 19(1)]
+  text:
+    ko: 주거지역의 편도 2차로 일반도로에서 속도가 따로 지정되어 있지 않을 때 법정 최고속도는?
+    en: An ordinary road in a residential area has two lanes each way, and no separate limit has been set. What is the maximum speed?
+  options:
+    - ko: 시속 30킬로미터
+      en: 30 km/h
+    - ko: 시속 50킬로미터
+      en: 50 km/h
+      correct: true
+    - ko: 시속 60킬로미터
+      en: 60 km/h
+    - ko: 시속 80킬로미터
+      en: 80 km/h
+  explanation:
+    ko: 주거지역·상업지역·공업지역의 일반도로에서는 차로 수와 관계없이 시속 50킬로미터 이내로 운전해야 합니다. 편도 2차로 이상에서 시속 80킬로미터까지 허용하는 기준은 이 세 지역 밖의 일반도로에 적용됩니다.
+    en: Ordinary roads in residential, commercial and industrial areas are limited to 50 km/h, however many lanes they have. The 80 km/h limit for two or more lanes each way applies only outside those areas.
+
+- id: Q0002
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule 19(1)]
+  text:
+    ko: 주거·상업·공업지역 밖에 있는 편도 1차로 일반도로의 법정 최고속도는? (속도가 따로 지정된 구간은 제외)
+    en: An ordinary road outside residential, commercial and industrial areas has one lane each way. With no separate limit set, what is the maximum speed?
+  options:
+    - ko: 시속 40킬로미터
+      en: 40 km/h
+    - ko: 시속 50킬로미터
+      en: 50 km/h
+    - ko: 시속 60킬로미터
+      en: 60 km/h
+      correct: true
+    - ko: 시속 80킬로미터
+      en: 80 km/h
+  explanation:
+    ko: 주거·상업·공업지역 밖의 일반도로는 시속 60킬로미터 이내가 원칙입니다. 시속 80킬로미터까지 달릴 수 있는 것은 편도 2차로 이상인 경우이며, 왕복 2차로 도로는 편도 1차로입니다.
+    en: Outside residential, commercial and industrial areas, the basic limit on an ordinary road is 60 km/h. It rises to 80 km/h only where there are at least two lanes in your direction, not two in total.
+
+- id: Q0003
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [rule 19(1)]
+  text:
+    ko: 맑은 날 승용자동차로 주거·상업·공업지역 밖의 편도 3차로 일반도로를 달리고 있다. 속도가 따로 지정되어 있지 않을 때 법정 최고속도는?
+    en: In fine weather you are driving a car on an ordinary road with three lanes each way, outside residential, commercial and industrial areas. With no separate limit set, what is the maximum speed?
+  options:
+    - ko: 시속 60킬로미터
+      en: 60 km/h
+    - ko: 시속 70킬로미터
+      en: 70 km/h
+    - ko: 시속 80킬로미터
+      en: 80 km/h
+      correct: true
+    - ko: 시속 90킬로미터
+      en: 90 km/h
+  explanation:
+    ko: 주거·상업·공업지역 밖의 일반도로는 편도 2차로 이상이면 시속 80킬로미터 이내이며, 차로가 더 많아도 기준은 같습니다. 시속 90킬로미터는 자동차전용도로의 최고속도입니다.
+    en: Outside those areas, an ordinary road with two or more lanes each way is limited to 80 km/h, and further lanes do not raise the limit. The 90 km/h limit belongs to motor-vehicle-only roads.
+
+- id: Q0004
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule 19(1)]
+  text:
+    ko: 상업지역의 일반도로 중 시·도경찰청장이 원활한 소통을 위하여 특히 필요하다고 인정하여 지정한 구간에서 허용될 수 있는 최고속도는?
+    en: To keep traffic flowing, the city or provincial police commissioner may raise the limit on a section of ordinary road in a commercial area. How high may it go?
+  options:
+    - ko: 시속 60킬로미터
+      en: 60 km/h
+      correct: true
+    - ko: 시속 70킬로미터
+      en: 70 km/h
+    - ko: 시속 80킬로미터
+      en: 80 km/h
+    - ko: 시속 90킬로미터
+      en: 90 km/h
+  explanation:
+    ko: 주거·상업·공업지역의 일반도로는 시속 50킬로미터 이내가 원칙이고, 시·도경찰청장이 지정한 노선이나 구간에서만 시속 60킬로미터 이내로 달릴 수 있습니다. 도로가 넓어도 이 지역 안에서는 시속 80킬로미터 기준이 적용되지 않습니다.
+    en: The limit in residential, commercial and industrial areas is 50 km/h, and a designated route or section may go up to 60 km/h. The 80 km/h limit for wide roads does not apply inside these areas.
+
+- id: Q0005
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 17(2), act 17(3), rule 19(1)]
+  text:
+    ko: 도로의 통행 속도에 관한 설명으로 옳은 것 2가지는?
+    en: Which two statements about speed limits are correct?
+  options:
+    - ko: 주변 차들이 모두 빠르게 달리면 흐름에 맞추어 최고속도를 넘을 수 있다.
+      en: You may exceed the limit to keep up when the traffic around you is faster.
+    - ko: 법정 최고속도보다 낮은 제한속도가 지정된 구간에서는 지정된 속도를 따른다.
+      en: Where a lower limit is set for a section, it replaces the standard limit.
+      correct: true
+    - ko: 일반도로의 법정 최저속도는 시속 30킬로미터이다.
+      en: Ordinary roads have a standard minimum speed of 30 km/h.
+    - ko: 교통이 밀려 부득이한 때에는 최저속도보다 느리게 운전할 수 있다.
+      en: You may go below a minimum speed when congestion leaves no choice.
+      correct: true
+  explanation:
+    ko: 구역이나 구간의 속도가 따로 제한되어 있으면 그 속도를 지켜야 하고, 주변 차가 빠르다는 이유로 넘을 수 없습니다. 최저속도는 정체 등 부득이한 경우에는 지키지 않아도 됩니다. 시속 30킬로미터의 법정 최저속도는 일반도로가 아니라 자동차전용도로의 기준입니다.
+    en: A limit set for an area or section binds you, whatever other traffic is doing. A minimum speed does not apply when congestion or another unavoidable cause holds you back. The 30 km/h minimum belongs to motor-vehicle-only roads; ordinary roads have no standard minimum.
+
+- id: Q0006
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [act 154, decree annex 8]
+  text:
+    ko: 일반도로에서 최고속도를 일정 기준 넘게 초과하면 한 번만 위반해도 범칙금이 아닌 벌금이나 구류의 형사처벌 대상이 된다. 그 기준은?
+    en: Beyond a certain margin over the limit, even a first speeding offence on an ordinary road brings a criminal fine or detention in place of an on-the-spot fine. What is that margin?
+  options:
+    - ko: 시속 20킬로미터 초과
+      en: More than 20 km/h over
+    - ko: 시속 40킬로미터 초과
+      en: More than 40 km/h over
+    - ko: 시속 60킬로미터 초과
+      en: More than 60 km/h over
+    - ko: 시속 80킬로미터 초과
+      en: More than 80 km/h over
+      correct: true
+  explanation:
+    ko: 최고속도보다 시속 80킬로미터를 초과하여 운전하면 30만 원 이하의 벌금이나 구류에 처하고, 시속 100킬로미터를 초과하면 처벌이 더 무거워집니다. 시속 60킬로미터 초과는 범칙금이 가장 높아지는 기준입니다.
+    en: Driving more than 80 km/h over the limit carries a criminal fine of up to 300,000 won or detention, and the penalty is heavier beyond 100 km/h over. More than 60 km/h over is only the top band of on-the-spot fines.
+
+- id: Q0007
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule 16(3)]
+  text:
+    ko: 차로의 순위를 정하는 방법으로 옳은 것 2가지는?
+    en: Which two statements about lane numbering are correct?
+  options:
+    - ko: 중앙선이 있는 도로에서는 보도 쪽 차로가 1차로이다.
+      en: On a two-way road, lane 1 is next to the pavement.
+    - ko: 중앙선이 있는 도로에서는 중앙선 쪽 차로가 1차로이다.
+      en: On a two-way road, lane 1 is next to the centre line.
+      correct: true
+    - ko: 일방통행도로에서는 가장 왼쪽 차로가 1차로이다.
+      en: On a one-way road, lane 1 is the leftmost lane.
+      correct: true
+    - ko: 일방통행도로에서는 가장 오른쪽 차로가 1차로이다.
+      en: On a one-way road, lane 1 is the rightmost lane.
+  explanation:
+    ko: 차로는 중앙선 쪽에서부터 1차로, 2차로의 순서로 셉니다. 중앙선이 없는 일방통행도로에서도 보도가 있는 오른쪽이 아니라 왼쪽부터 1차로로 합니다.
+    en: Lanes are counted outwards from the centre line, starting with lane 1. A one-way road has no centre line, but its lanes are still counted from the left, not from the right-hand kerb.
+
+- id: Q0008
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [rule 16(1), rule annex 9]
+  text:
+    ko: 전용차로가 없는 편도 5차로 일반도로에서 화물자동차가 앞지르기가 아닌 주행에 이용할 수 있는 가장 왼쪽 차로는?
+    en: An ordinary road has five lanes each way and no reserved lane. Which is the leftmost lane that a lorry may use when it is not overtaking?
+  options:
+    - ko: 2차로
+      en: Lane 2
+    - ko: 3차로
+      en: Lane 3
+      correct: true
+    - ko: 4차로
+      en: Lane 4
+    - ko: 5차로
+      en: Lane 5
+  explanation:
+    ko: 일반도로에서는 차로를 반으로 나누어 왼쪽 차로와 오른쪽 차로로 구분하며, 차로 수가 홀수이면 가운데 차로는 오른쪽 차로에 속합니다. 따라서 화물자동차는 3·4·5차로로 주행할 수 있고, 맨 끝 차로만 이용해야 하는 것은 아닙니다.
+    en: The lanes of an ordinary road are split into left and right halves, and an odd middle lane counts as a right lane. A lorry may therefore drive in lanes 3, 4 and 5; it is not confined to the outermost lane.
+
+- id: Q0009
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [rule annex 9]
+  text:
+    ko: 전용차로가 없는 편도 3차로 일반도로에서 1차로로 계속 주행할 수 있는 차 2가지는?
+    en: An ordinary road has three lanes each way and no reserved lane. Which two vehicles may keep driving in lane 1?
+  options:
+    - ko: 적재중량 1톤 화물자동차
+      en: A 1-tonne lorry
+    - ko: 대형 이륜자동차
+      en: A large motorcycle
+    - ko: 경형 승용자동차
+      en: A light (city) car
+      correct: true
+    - ko: 중형 승합자동차
+      en: A medium-sized bus
+      correct: true
+  explanation:
+    ko: 편도 3차로 일반도로의 1차로는 왼쪽 차로이며, 승용자동차와 경형·소형·중형 승합자동차가 통행할 수 있습니다. 화물자동차는 크기가 작아도, 이륜자동차는 배기량이 커도 오른쪽 차로인 2·3차로로 통행해야 합니다.
+    en: Lane 1 is the left lane here, and is for cars and for light, small and medium-sized buses. Lorries, however small, and motorcycles, however powerful, belong in the right lanes, which are lanes 2 and 3.
+
+- id: Q0010
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 9]
+  text:
+    ko: 일반도로의 지정차로에 관한 설명으로 옳은 것 2가지는?
+    en: Which two statements about assigned lanes on ordinary roads are correct?
+  options:
+    - ko: 지정된 차로보다 오른쪽에 있는 차로로도 통행할 수 있다.
+      en: You may use a lane to the right of your assigned lane.
+      correct: true
+    - ko: 통행량이 적은 시간에는 지정된 차로를 지키지 않아도 된다.
+      en: Lane assignments do not apply when traffic is light.
+    - ko: 앞지르기할 때에는 지정된 차로의 바로 왼쪽 차로를 이용할 수 있다.
+      en: To overtake, you may use the lane just left of your assigned lane.
+      correct: true
+    - ko: 일방통행도로에는 차로가 여러 개라도 지정차로가 적용되지 않는다.
+      en: Lane assignments do not apply on one-way roads with several lanes.
+  explanation:
+    ko: 모든 차는 지정된 차로보다 오른쪽 차로로 통행할 수 있고, 앞지르기할 때에는 바로 왼쪽 차로를 이용할 수 있습니다. 지정차로는 도로가 한산할 때에도, 일방통행도로에서도 적용됩니다.
+    en: Any vehicle may use lanes to the right of its assigned lane, and the lane immediately to the left for overtaking. The assignments still apply when traffic is light, and on one-way roads too.
+
+- id: Q0011
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule 16(2)]
+  text:
+    ko: 차로가 여러 개인 도로에서 내 차의 속도가 느려 다른 차의 정상적인 통행을 방해할 우려가 있다. 올바른 통행방법은?
+    en: On a road with several lanes, you are going slowly enough to hold up the normal flow of traffic. What must you do?
+  options:
+    - ko: 통행하던 차로의 오른쪽 차로로 옮긴다.
+      en: Move to the lane on your right.
+      correct: true
+    - ko: 통행하던 차로의 왼쪽 차로로 옮긴다.
+      en: Move to the lane on your left.
+    - ko: 비상점멸등을 켜고 그 차로로 계속 간다.
+      en: Stay in the lane with your hazard lights on.
+    - ko: 제한속도 이내이므로 그 차로를 유지한다.
+      en: Stay in the lane, as you are within the limit.
+  explanation:
+    ko: 느린 속도로 진행하여 다른 차의 정상적인 통행을 방해할 우려가 있으면 오른쪽 차로로 통행해야 합니다. 제한속도를 지키고 있거나 비상점멸등을 켰다고 해서 이 의무가 없어지지는 않습니다.
+    en: A driver whose low speed may obstruct normal traffic must use the lane to the right. Being within the speed limit or showing hazard lights does not remove that duty.
+
+- id: Q0012
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 9]
+  text:
+    ko: 좌회전 차로가 1차로와 2차로의 두 개인 교차로에서 2차로를 이용하여 좌회전해야 하는 차 2가지는?
+    en: An intersection has two left-turn lanes, lanes 1 and 2. Which two vehicles must make the turn from lane 2?
+  options:
+    - ko: 배기량 110시시 원동기장치자전거
+      en: A 110 cc moped
+      correct: true
+    - ko: 대형 승합자동차
+      en: A large bus
+      correct: true
+    - ko: 승용자동차인 택시
+      en: A car used as a taxi
+    - ko: 소형 승합자동차
+      en: A small minibus
+  explanation:
+    ko: 좌회전 차로가 둘 이상이면 그 차로들 안에서 왼쪽 차로와 오른쪽 차로의 구분을 적용합니다. 원동기장치자전거와 대형 승합자동차는 오른쪽인 2차로에서 좌회전해야 합니다. 승용자동차는 택시라도, 승합자동차는 중형 이하이면 두 차로를 모두 이용할 수 있습니다.
+    en: Where there are two or more left-turn lanes, the usual split into left and right lanes applies within them. Mopeds and large buses must therefore turn from lane 2. Cars, including taxis, and buses up to medium size may use either lane.
+
+- id: Q0013
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 14(2)]
+  text:
+    ko: 차로가 설치된 도로에서의 통행방법으로 옳은 것은?
+    en: How must you drive on a road marked with lanes?
+  options:
+    - ko: 빠른 차로를 고를 수 있도록 두 차로에 걸쳐 통행한다.
+      en: Straddle two lanes so that you can pick the faster one.
+    - ko: 차로를 바꿀 때가 아니면 하나의 차로 안에서 통행한다.
+      en: Keep within one lane unless you are changing lanes.
+      correct: true
+    - ko: 차체가 작은 차는 정체 시 차선을 밟고 차 사이로 통행한다.
+      en: In a jam, follow the lane line between queues if you fit.
+    - ko: 굽은 길에서는 옆 차로에 걸쳐 되도록 직선으로 통행한다.
+      en: On bends, cut into the next lane to keep a straighter line.
+  explanation:
+    ko: 차로가 설치된 도로에서는 특별한 규정이 없는 한 그 차로를 따라 통행해야 합니다. 차체가 작거나 길이 막힌다는 이유로 차선을 밟고 달리거나 두 차로에 걸쳐 달릴 수는 없습니다.
+    en: Where lanes are marked you must travel in them, unless a specific rule says otherwise. Neither a narrow vehicle nor a traffic jam entitles you to drive along the lane line or across two lanes.
+
+- id: Q0014
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 2, act 14(1)]
+  text:
+    ko: 가변차로가 설치된 도로에서 중앙선이 되는 것은?
+    en: On a road with reversible lanes, which line is the centre line?
+  options:
+    - ko: 신호기가 지시하는 진행방향의 가장 오른쪽 황색 점선
+      en: The rightmost broken yellow line of the lanes signalled for your direction
+    - ko: 신호기의 지시와 관계없이 도로 한가운데에 있는 선
+      en: The line in the middle of the road, whatever the signals show
+    - ko: 신호기가 지시하는 진행방향의 가장 왼쪽 백색 점선
+      en: The leftmost broken white line of the lanes signalled for your direction
+    - ko: 신호기가 지시하는 진행방향의 가장 왼쪽 황색 점선
+      en: The leftmost broken yellow line of the lanes signalled for your direction
+      correct: true
+  explanation:
+    ko: 가변차로는 통행량이 많은 방향의 차로 수를 신호기로 늘려 주는 차로입니다. 이때 중앙선은 신호기가 지시하는 진행방향의 가장 왼쪽 황색 점선이므로, 도로 한가운데에 고정되어 있지 않고 신호에 따라 달라집니다.
+    en: Reversible lanes use signals to give the busier direction more lanes. The centre line is then the leftmost broken yellow line of the lanes open to you, so it moves with the signals and is not fixed in the middle of the road.
+
+- id: Q0015
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 13(3), act 13(4)]
+  text:
+    ko: 도로의 중앙이나 좌측 부분을 통행할 수 있는 경우 2가지는?
+    en: In which two cases may you drive in the middle or on the left side of the road?
+  options:
+    - ko: 도로가 일방통행인 경우
+      en: The road is one-way.
+      correct: true
+    - ko: 우측 부분이 정체되고 반대 차로는 비어 있는 경우
+      en: Your side is congested and the other side is clear.
+    - ko: 좌회전 차로에 먼저 들어가려는 경우
+      en: You want to reach the left-turn lane sooner.
+    - ko: 도로공사로 우측 부분을 통행할 수 없는 경우
+      en: Roadworks block the right side.
+      correct: true
+  explanation:
+    ko: 차는 도로의 중앙 우측으로 통행하는 것이 원칙이지만, 일방통행이거나 파손·공사 등으로 우측을 통행할 수 없으면 중앙이나 좌측을 이용할 수 있습니다. 정체를 피하거나 좌회전 차로에 빨리 들어가려고 중앙선을 넘는 것은 예외에 해당하지 않습니다.
+    en: You must keep right of the centre, except in cases such as a one-way road or damage or works that make the right side impassable. Avoiding a queue or reaching a turning lane sooner is not an exception.
+
+- id: Q0016
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 13(4)]
+  text:
+    ko: 앞지르기가 금지되지 않고 반대 방향도 안전한 도로에서, 앞지르기를 위하여 도로의 좌측 부분을 통행할 수 있는 우측 부분의 폭 기준은?
+    en: Overtaking is not banned and the opposite side is clear. Below what width of the right side does the Road Traffic Act let you use the left side of the road to overtake?
+  options:
+    - ko: 6미터 미만
+      en: 6 metres
+      correct: true
+    - ko: 7미터 미만
+      en: 7 metres
+    - ko: 8미터 미만
+      en: 8 metres
+    - ko: 10미터 미만
+      en: 10 metres
+  explanation:
+    ko: 도로 우측 부분의 폭이 6미터가 되지 않는 도로에서는 앞지르기를 위하여 중앙이나 좌측 부분을 통행할 수 있습니다. 기준은 도로 전체가 아니라 우측 부분의 폭이며, 6미터 이상이면 우측 부분 안에서 앞질러야 합니다.
+    en: You may use the middle or left of the road to overtake where the right side is less than 6 metres wide. The figure is the width of your side, not of the whole road; at 6 metres or more, you must overtake within your own side.
+
+- id: Q0017
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 13(4), rule annex 6]
+  text:
+    ko: 중앙선이 황색 점선인 좁은 편도 1차로 도로에서, 반대 차로를 이용한 앞지르기가 금지되는 경우 2가지는?
+    en: A narrow road has one lane each way and a broken yellow centre line. In which two cases must you not use the opposite lane to overtake?
+  options:
+    - ko: 앞차에 가려 도로의 좌측 부분을 확인할 수 없는 경우
+      en: The vehicle ahead hides your view of the left side of the road.
+      correct: true
+    - ko: 앞차가 짐을 싣고 천천히 가는 화물자동차인 경우
+      en: The vehicle ahead is a slow, loaded lorry.
+    - ko: 마주 오는 차의 통행을 방해할 우려가 있는 경우
+      en: You might obstruct an oncoming vehicle.
+      correct: true
+    - ko: 앞차 운전자가 먼저 가라는 손짓을 하지 않은 경우
+      en: The driver ahead has not waved you past.
+  explanation:
+    ko: 황색 점선은 반대 방향의 교통에 주의하며 잠시 넘을 수 있는 선입니다. 그러나 좌측 부분을 확인할 수 없거나 반대 방향의 교통을 방해할 우려가 있으면 넘어서 앞지를 수 없습니다. 앞차의 종류나 앞차 운전자의 손짓은 앞지르기의 요건이 아닙니다.
+    en: A broken yellow line may be crossed briefly, with care for oncoming traffic. You still must not cross it to overtake if you cannot see the left side or might obstruct oncoming vehicles. The type of vehicle ahead, or a wave from its driver, is not a condition.
+
+- id: Q0018
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 153(2), act 13(3)]
+  text:
+    ko: 중앙분리대가 있는 도로에서 길을 질러가려고 고의로 역주행하였다. 사고가 나지 않았을 때의 처벌은?
+    en: To take a short cut, a driver deliberately goes the wrong way along a road with a central reservation. No accident results. What is the penalty?
+  options:
+    - ko: 일반 중앙선 침범과 같은 범칙금
+      en: The usual on-the-spot fine for crossing a centre line
+    - ko: 10만 원 이하의 과태료
+      en: An administrative fine of up to 100,000 won
+    - ko: 5년 이하의 징역
+      en: Up to five years in prison
+    - ko: 100만 원 이하의 벌금 또는 구류
+      en: A criminal fine of up to 1 million won, or detention
+      correct: true
+  explanation:
+    ko: 고속도로, 자동차전용도로 또는 중앙분리대가 있는 도로에서 고의로 우측 통행 의무를 어기면 100만 원 이하의 벌금 또는 구류에 처합니다. 사고가 없더라도 범칙금으로 끝나는 일반 중앙선 침범보다 무겁게 처벌됩니다.
+    en: Deliberately driving on the wrong side of an expressway, a motor-vehicle-only road or a road with a central reservation carries a criminal fine of up to 1 million won or detention. Even without an accident, it is not settled by the on-the-spot fine for an ordinary centre line offence.
+
+- id: Q0019
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 9]
+  text:
+    ko: 일반도로에서 차종별 지정차로를 따르지 않아도 되는 경우는?
+    en: When may you depart from the lanes assigned to your type of vehicle on an ordinary road?
+  options:
+    - ko: 화물이나 동승자 없이 운전자 혼자 타고 가는 동안
+      en: While you are travelling with no load or passengers
+    - ko: 그 도로의 최고속도에 맞추어 달리는 동안
+      en: While you keep up with the speed limit for the road
+    - ko: 도로의 진출입 부분에서 들어가거나 나가는 상당한 거리 동안
+      en: For a reasonable distance while joining or leaving the road
+      correct: true
+    - ko: 해가 진 뒤부터 다음 날 해가 뜨기 전까지
+      en: Between sunset and sunrise on the following day
+  explanation:
+    ko: 도로의 진출입 부분에서 진출입할 때와 정차·주차 후 출발할 때에는 상당한 거리 동안 지정차로를 따르지 않을 수 있습니다. 지정차로는 차종에 따라 정해지므로 빈 차이거나 빠르게 달린다고 달라지지 않습니다.
+    en: Lane assignments are relaxed for a reasonable distance where you join or leave a road, and when you move off after stopping or parking. They depend on the type of vehicle, so being empty or fast changes nothing.
+
+- id: Q0020
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 14(5), rule annex 6]
+  text:
+    ko: 백색 실선으로 진로 변경이 금지된 구간에서 예외적으로 진로를 변경할 수 있는 경우는?
+    en: Solid white lines prohibit lane changes on a stretch of road. When may you change lanes all the same?
+  options:
+    - ko: 옆 차로에 뒤따라오는 차가 없는 경우
+      en: When nothing is coming in the next lane
+    - ko: 도로공사로 앞에 장애물이 있는 경우
+      en: When roadworks obstruct your lane
+      correct: true
+    - ko: 우회전할 교차로를 뒤늦게 발견한 경우
+      en: When you notice your right turn late
+    - ko: 방향지시등을 30미터 전부터 켠 경우
+      en: When you have signalled for 30 metres
+  explanation:
+    ko: 진로 변경이 금지된 곳에서는 도로의 파손이나 공사 등으로 장애물이 있을 때에만 진로를 바꿀 수 있습니다. 옆 차로가 비어 있거나 미리 신호를 했더라도 실선을 넘어서는 안 됩니다.
+    en: Where markings prohibit lane changes, the exception is an obstacle such as road damage or roadworks. An empty lane or an early signal does not entitle you to cross the solid line.
+
+- id: Q0021
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 19(3), rule annex 6]
+  text:
+    ko: 차선이 백색 점선인 구간에서도 진로를 변경해서는 안 되는 경우는?
+    en: When is a lane change prohibited even though the lane line is a broken white line?
+  options:
+    - ko: 옮기려는 차로에서 오는 차의 정상적인 통행에 장애를 줄 우려가 있을 때
+      en: When it may hinder a vehicle approaching in the lane you want
+      correct: true
+    - ko: 같은 차로의 뒤차가 안전거리를 두고 따라오고 있을 때
+      en: When a vehicle is following in your lane at a safe distance
+    - ko: 옮기려는 차로의 멀리 앞쪽에 다른 차가 가고 있을 때
+      en: When there is a vehicle far ahead in the lane you want
+    - ko: 중앙분리대 건너편 차로에서 다른 차가 마주 오고 있을 때
+      en: When a vehicle is coming the other way beyond a central barrier
+  explanation:
+    ko: 백색 점선에서는 진로를 바꿀 수 있지만, 바꾸려는 차로로 오고 있는 차의 정상적인 통행에 장애를 줄 우려가 있으면 금지됩니다. 주변에 차가 있다는 것만으로 금지되는 것은 아니며, 방향지시등을 먼저 켰다고 우선권이 생기는 것도 아닙니다.
+    en: A broken white line allows a lane change, but not one that may hinder a vehicle approaching in the lane you want. Other traffic that you will not affect is no bar, and signalling first gives you no priority.
+
+- id: Q0022
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 15(3), decree annex 1]
+  text:
+    ko: 고속도로 외의 도로에 설치된 버스전용차로를 운영 시간 중에 통행할 수 있는 차 2가지는? (따로 고시한 경우는 제외)
+    en: Which two vehicles may use a bus lane on a city road during its operating hours, where no special notice applies?
+  options:
+    - ko: 6명이 타고 있는 9인승 자가용 승용자동차
+      en: A private 9-seat car with six people in it
+    - ko: 45인승 대형 승합자동차
+      en: A 45-seat large bus
+      correct: true
+    - ko: 신고증명서를 발급받고 어린이를 운송 중인 어린이통학버스
+      en: A certified school bus carrying children
+      correct: true
+    - ko: 승객을 태우고 목적지로 계속 주행 중인 택시
+      en: A taxi partway through a passenger's journey
+  explanation:
+    ko: 고속도로 외의 버스전용차로는 36인승 이상 대형 승합자동차, 노선버스, 어린이를 운송 중인 신고된 어린이통학버스 등이 통행할 수 있습니다. 9인승 이상 차에 6명 이상이 타면 된다는 기준은 고속도로 버스전용차로에 적용됩니다.
+    en: Bus lanes off the expressway are for large buses with 36 or more seats, route buses, certified school buses carrying children and a few others. The rule about six people in a vehicle with nine or more seats is for expressway bus lanes.
+
+- id: Q0023
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 15(3), decree 10]
+  text:
+    ko: 전용차로 통행차가 아닌 차가 운영 중인 버스전용차로를 통행할 수 있는 경우가 아닌 것은?
+    en: A bus lane is in operation. In which case is the vehicle NOT allowed to use it?
+  options:
+    - ko: 택시가 버스를 방해하지 않고 승객을 내려 주려고 잠시 들어가는 경우
+      en: A taxi pulls in briefly to set down a passenger, without hindering buses.
+    - ko: 구급차가 응급환자를 긴급히 이송하는 경우
+      en: An ambulance is rushing a patient to hospital.
+    - ko: 빈 택시가 승객을 찾으려고 천천히 주행하는 경우
+      en: An empty taxi is cruising slowly to look for a fare.
+      correct: true
+    - ko: 도로 파손으로 다른 차로로는 갈 수 없는 경우
+      en: Road damage leaves a car no other lane to use.
+  explanation:
+    ko: 긴급한 용도로 운행 중인 긴급자동차와, 도로 파손이나 공사로 다른 길이 없는 차는 전용차로를 통행할 수 있습니다. 택시는 버스에 장해를 주지 않는 범위에서 승객을 태우거나 내려 줄 때만 잠시 들어갈 수 있고 곧바로 벗어나야 하므로, 승객을 찾으며 달릴 수는 없습니다.
+    en: Emergency vehicles on urgent duty may use the lane, as may vehicles left no other way by damage or works. A taxi may enter only briefly to pick up or set down, without hindering buses, and must leave at once. It may not cruise there for fares.
+
+- id: Q0024
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [rule annex 6, decree 9(3)]
+  text:
+    ko: 출퇴근 시간에만 운영하는 버스전용차로에 관한 설명으로 옳은 것은?
+    en: Which statement is correct about a bus lane that operates only in the rush hours?
+  options:
+    - ko: 운영 시간이 아닐 때에도 버스와 택시만 통행할 수 있다.
+      en: Outside its hours, it is still only for buses and taxis.
+    - ko: 운영 시간에도 버스가 보이지 않으면 통행할 수 있다.
+      en: During its hours, anyone may use it if no bus is in sight.
+    - ko: 운영 시간이 아닐 때에는 일반 차도 그 차로로 통행할 수 있다.
+      en: Outside its operating hours, other traffic may drive in it too.
+      correct: true
+    - ko: 청색 복선으로 표시하여 전일제 차로와 구별한다.
+      en: A double blue line distinguishes it from an all-day lane.
+  explanation:
+    ko: 전용차로제가 시행되지 않는 시간에는 전용차로 표시를 일반 차선으로 보므로 다른 차도 통행할 수 있습니다. 출퇴근 시간에만 운영하는 구간은 청색 단선으로, 그 밖의 시간까지 운영하는 구간은 복선으로 표시합니다.
+    en: Outside its operating hours, the blue line counts as an ordinary lane line and other traffic may use the lane. A rush-hour lane has a single blue line; a double line marks one that operates for longer.
+
+- id: Q0025
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [decree annex 1]
+  text:
+    ko: 다인승전용차로를 통행하려면 승용자동차에 운전자를 포함하여 최소 몇 명이 타야 하는가?
+    en: What is the smallest number of people, including the driver, that a car must carry to use a high-occupancy vehicle lane?
+  options:
+    - ko: 2명
+      en: Two
+    - ko: 3명
+      en: Three
+      correct: true
+    - ko: 4명
+      en: Four
+    - ko: 6명
+      en: Six
+  explanation:
+    ko: 다인승전용차로는 3명 이상이 탄 승용자동차와 승합자동차가 통행할 수 있습니다. 6명은 9인승 이상 승용자동차 등이 고속도로 버스전용차로를 이용할 때의 기준입니다.
+    en: A high-occupancy vehicle lane is for cars and buses carrying three or more people. Six is the number needed for a car with nine or more seats to use an expressway bus lane.
+
+- id: Q0026
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 19(1)]
+  text:
+    ko: 같은 방향으로 가는 앞차의 뒤를 따를 때 도로교통법이 요구하는 안전거리는?
+    en: What gap does the Road Traffic Act require when you follow another vehicle?
+  options:
+    - ko: 앞차가 서서히 감속할 때 따라서 멈출 수 있는 거리
+      en: Enough to stop behind it if it slows down gently
+    - ko: 속도와 관계없이 내 차 길이의 세 배가 되는 거리
+      en: Three times your vehicle's length at any speed
+    - ko: 앞차의 제동등과 번호판을 알아볼 수 있는 거리
+      en: One at which you can make out its number plate
+    - ko: 앞차가 갑자기 정지해도 충돌을 피할 수 있는 거리
+      en: Enough to avoid hitting it if it stops suddenly
+      correct: true
+  explanation:
+    ko: 뒤차는 앞차가 갑자기 정지하더라도 충돌을 피할 수 있는 거리를 확보해야 합니다. 필요한 거리는 속도와 노면 상태에 따라 달라지므로, 일정한 길이나 앞차의 완만한 감속을 기준으로 삼아서는 안 됩니다.
+    en: You must leave enough room to avoid a collision if the vehicle ahead stops suddenly. That distance changes with speed and road surface, so neither a fixed length nor a gap that suits only gentle braking will do.
+
+- id: Q0027
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [decree annex 8]
+  text:
+    ko: 보호구역이 아닌 일반도로에서 위반했을 때, 차종이 같다면 범칙금이 가장 많은 것은?
+    en: On an ordinary road outside any protection zone, which offence carries the highest on-the-spot fine for the same vehicle?
+  options:
+    - ko: 앞지르기 금지 장소에서의 앞지르기
+      en: Overtaking where it is banned
+      correct: true
+    - ko: 진로 변경 금지 장소에서의 진로 변경
+      en: Changing lanes where it is banned
+    - ko: 끼어들기 금지 위반
+      en: Cutting into a queue
+    - ko: 안전거리 미확보
+      en: Following too closely
+  explanation:
+    ko: 앞지르기 금지 시기·장소 위반의 범칙금은 승용자동차 6만 원, 이륜자동차와 원동기장치자전거 4만 원으로 중앙선 침범과 같습니다. 승용자동차 기준으로 진로 변경 금지 위반과 끼어들기는 3만 원, 일반도로 안전거리 미확보는 2만 원입니다.
+    en: Overtaking at a banned time or place costs 60,000 won in a car and 40,000 won on a motorcycle or moped, the same as crossing the centre line. In a car, a banned lane change or cutting in costs 30,000 won, and following too closely on an ordinary road 20,000 won.
+
+- id: Q0028
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 19(4)]
+  text:
+    ko: 급제동이 허용되는 경우는?
+    en: When is sudden braking allowed?
+  options:
+    - ko: 바짝 따라오는 뒤차에 주의를 주려는 경우
+      en: To warn a driver who is following you too closely
+    - ko: 앞차에서 떨어진 화물과의 충돌을 피하려는 경우
+      en: To avoid a load that has fallen from the vehicle ahead
+      correct: true
+    - ko: 길가에서 손을 흔드는 일행을 태우려는 경우
+      en: To pick up a friend who is waving from the roadside
+    - ko: 들어가려던 주유소 입구를 지나치지 않으려는 경우
+      en: To avoid overshooting the entrance to a petrol station
+  explanation:
+    ko: 위험을 방지하기 위한 경우나 그 밖의 부득이한 경우가 아니면 급제동을 해서는 안 됩니다. 낙하물을 피하는 것은 위험 방지에 해당하지만, 뒤차에 대한 경고나 운전자 개인의 편의는 부득이한 사유가 아닙니다.
+    en: You must not brake suddenly except to prevent danger or for another unavoidable reason. Avoiding a fallen load qualifies; warning the driver behind, or your own convenience, does not.
+
+- id: Q0029
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 20(1)]
+  text:
+    ko: 차로 구분이 없는 도로에서 뒤따라오는 차보다 느린 속도로 가려고 한다. 올바른 통행방법은?
+    en: On a road with no marked lanes, you intend to go more slowly than the vehicle behind you. What must you do?
+  options:
+    - ko: 도로의 좌측 가장자리로 피하여 진로를 양보한다.
+      en: Move to the left edge of the road and let it pass.
+    - ko: 앞선 차가 우선이므로 도로 가운데로 계속 간다.
+      en: Keep to the middle, as the leading vehicle has priority.
+    - ko: 그 자리에 정지하여 뒤차가 피해 가도록 한다.
+      en: Stop where you are and let it find a way round you.
+    - ko: 도로의 우측 가장자리로 피하여 진로를 양보한다.
+      en: Move to the right edge of the road and let it pass.
+      correct: true
+  explanation:
+    ko: 통행 구분이 없는 도로에서 뒤차보다 느리게 가려는 차는 우측 가장자리로 피하여 진로를 양보해야 합니다. 앞에 있다고 길을 계속 차지할 수는 없으며, 뒤차는 왼쪽으로 앞지르므로 오른쪽으로 비켜야 합니다.
+    en: Where traffic is not divided into lanes, a driver who wants to go more slowly than the vehicle behind must move to the right edge and give way. Being in front gives no right to hold the road, and the other vehicle will pass on your left.
+
+- id: Q0030
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [act 20(2)]
+  text:
+    ko: 비탈진 좁은 도로에서 긴급자동차가 아닌 두 자동차가 마주쳤다. 진로 양보 방법으로 옳은 것은?
+    en: Two cars, neither an emergency vehicle, meet on a narrow hill road. Which must give way, and how?
+  options:
+    - ko: 내려가는 차가 우측 가장자리로 피한다.
+      en: The one going down moves to its right edge.
+    - ko: 올라가는 차가 좌측 가장자리로 피한다.
+      en: The one going up moves to its left edge.
+    - ko: 내려가는 차가 좌측 가장자리로 피한다.
+      en: The one going down moves to its left edge.
+    - ko: 올라가는 차가 우측 가장자리로 피한다.
+      en: The one going up moves to its right edge.
+      correct: true
+  explanation:
+    ko: 비탈진 좁은 도로에서는 올라가는 자동차가 도로의 우측 가장자리로 피하여 양보해야 합니다. 오르막에서 다시 출발하기 어렵다는 이유로 올라가는 차가 우선이라고 생각하기 쉽지만, 법은 내려가는 차를 먼저 보내도록 합니다.
+    en: On a narrow slope, the vehicle going up must move to the right edge and give way. A hill start is awkward, so it is tempting to think that the climbing vehicle has priority, but the law lets the descending one go first.
+
+- id: Q0031
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [act 20(2)]
+  text:
+    ko: 평탄한 좁은 도로에서 운전자 혼자 탄 빈 화물자동차와 동승자를 태운 승용자동차가 마주쳤다. 진로를 양보해야 하는 차는?
+    en: On a narrow, level road, an empty lorry with only its driver aboard meets a car carrying passengers. Which must give way?
+  options:
+    - ko: 동승자와 짐이 없는 화물자동차
+      en: The lorry, as it has no passengers or load
+      correct: true
+    - ko: 차체가 더 작은 승용자동차
+      en: The car, as it is the smaller vehicle
+    - ko: 좁은 구간에 나중에 들어온 자동차
+      en: Whichever entered the narrow stretch later
+    - ko: 더 느린 속도로 오던 자동차
+      en: Whichever was travelling more slowly
+  explanation:
+    ko: 비탈길이 아닌 좁은 도로에서는 동승자가 없고 물건도 싣지 않은 자동차가 사람을 태웠거나 물건을 실은 자동차에 양보합니다. 차의 크기나 진입 순서는 법이 정한 기준이 아닙니다.
+    en: On a narrow road that is not a slope, a vehicle with no passengers or load gives way to one carrying people or goods. The law does not decide it by size or by who arrived first.
+
+- id: Q0032
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 21(1), act 21(2), act 21(3)]
+  text:
+    ko: 자동차나 원동기장치자전거(개인형 이동장치 제외)의 앞지르기 방법으로 옳은 것 2가지는?
+    en: Which two are correct when overtaking in a car or on a moped (other than a personal mobility device)?
+  options:
+    - ko: 앞차가 느리면 좌우 중 넓은 쪽으로 통행한다.
+      en: If it is slow, pass on whichever side has more room.
+    - ko: 앞차 바로 뒤까지 붙었다가 빠져나간다.
+      en: Close right up behind it before you pull out.
+    - ko: 앞차의 좌측으로 통행한다.
+      en: Pass on the left of the vehicle ahead.
+      correct: true
+    - ko: 반대 방향과 앞차 앞쪽의 교통을 함께 살핀다.
+      en: Check both oncoming traffic and the road beyond that vehicle.
+      correct: true
+  explanation:
+    ko: 앞지르기는 앞차의 좌측으로 하며, 반대 방향의 교통과 앞차 앞쪽의 교통에 충분히 주의해야 합니다. 느린 차를 우측으로 앞지를 수 있는 예외는 자전거와 개인형 이동장치에만 있습니다. 앞차에 바짝 붙으면 시야가 가려져 위험합니다.
+    en: Overtake on the left, paying full attention to oncoming traffic and to traffic in front of the vehicle you are passing. Only bicycles and personal mobility devices may pass a slow vehicle on the right. Closing right up blocks your view.
+
+- id: Q0033
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 17(3), act 21(3)]
+  text:
+    ko: 최고속도가 시속 60킬로미터인 도로에서 시속 50킬로미터로 가는 앞차를 앞지르려고 한다. 앞지르는 동안의 속도에 관한 설명으로 옳은 것은?
+    en: The limit is 60 km/h and you want to overtake a vehicle doing 50 km/h. Which statement about your speed while overtaking is correct?
+  options:
+    - ko: 최고속도의 10퍼센트까지는 초과할 수 있다.
+      en: You may exceed the limit by up to 10 per cent.
+    - ko: 앞지르는 중에도 시속 60킬로미터를 넘을 수 없다.
+      en: You must stay within 60 km/h even while passing.
+      correct: true
+    - ko: 앞차보다 시속 20킬로미터까지 빠르게 갈 수 있다.
+      en: You may go up to 20 km/h faster than that vehicle.
+    - ko: 방향지시등을 켠 동안에는 최고속도가 적용되지 않는다.
+      en: The limit is lifted for as long as you are signalling.
+  explanation:
+    ko: 앞지르기를 한다고 최고속도를 넘을 수 있는 예외는 없습니다. 최고속도 안에서 안전하게 앞지를 수 없다면 잠깐 속도를 올릴 것이 아니라 앞지르기를 하지 말아야 합니다.
+    en: Overtaking is no exception to the speed limit. If you cannot pass safely within the limit, stay behind instead of speeding briefly.
+
+- id: Q0034
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 21(4)]
+  text:
+    ko: 뒤차가 적법한 방법으로 내 차를 앞지르기 시작했다. 올바른 행동은?
+    en: The vehicle behind has begun to overtake you lawfully. What should you do?
+  options:
+    - ko: 최고속도까지 가속하여 간격을 벌린다.
+      en: Accelerate to the limit to pull away.
+    - ko: 차로의 왼쪽으로 붙어 위험을 알린다.
+      en: Move towards the left to warn it off.
+    - ko: 앞차와의 간격을 좁혀 들어오지 못하게 한다.
+      en: Close the gap ahead so that it cannot move in.
+    - ko: 속도를 높이지 않고 진로를 유지한다.
+      en: Hold your course without speeding up.
+      correct: true
+  explanation:
+    ko: 적법하게 앞지르는 차가 있으면 속도를 높여 경쟁하거나 앞을 가로막아 방해해서는 안 됩니다. 최고속도 이내의 가속이라도 앞지르기를 방해하면 위반입니다.
+    en: You must not hinder a lawful overtake by racing the other vehicle or blocking its path. Speeding up to stop it passing is an offence even if you stay within the limit.
+
+- id: Q0035
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 22(1)]
+  text:
+    ko: 앞차를 앞지를 수 없는 경우 2가지는?
+    en: In which two cases must you not overtake the vehicle ahead?
+  options:
+    - ko: 앞차의 좌측에 다른 차가 나란히 가고 있는 경우
+      en: Another vehicle is travelling alongside it on its left.
+      correct: true
+    - ko: 앞차의 우측에 다른 차가 나란히 가고 있는 경우
+      en: Another vehicle is travelling alongside it on its right.
+    - ko: 앞차가 내 차보다 차체가 큰 경우
+      en: It is larger than your own vehicle.
+    - ko: 앞차가 다른 차를 앞지르려고 하는 경우
+      en: It is about to overtake another vehicle.
+      correct: true
+  explanation:
+    ko: 앞차의 좌측에 다른 차가 나란히 가고 있거나, 앞차가 다른 차를 앞지르고 있거나 앞지르려고 할 때에는 앞지르기가 금지됩니다. 앞지르기는 좌측으로 하므로 앞차의 우측에 있는 차는 금지 사유가 아닙니다.
+    en: You must not overtake when another vehicle is alongside on the left of the one ahead, or when the one ahead is overtaking or about to. You pass on the left, so a vehicle on its right does not prevent it.
+
+- id: Q0036
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 22(3)]
+  text:
+    ko: 앞지르기 금지 표지가 없어도 도로교통법이 앞지르기를 금지하는 장소 2가지는?
+    en: In which two places does the Road Traffic Act ban overtaking even without a sign?
+  options:
+    - ko: 완만한 오르막의 직선 구간
+      en: On a straight, gentle climb
+    - ko: 교차로
+      en: In an intersection
+      correct: true
+    - ko: 중앙선이 황색 점선인 구간
+      en: Along a broken yellow centre line
+    - ko: 다리 위
+      en: On a bridge
+      correct: true
+  explanation:
+    ko: 교차로, 터널 안, 다리 위에서는 표지가 없어도 앞지르기를 할 수 없습니다. 완만한 오르막이나 황색 점선 구간은 그 자체로는 금지 장소가 아닙니다.
+    en: Overtaking is banned in intersections, in tunnels and on bridges, with or without a sign. A gentle climb or a broken yellow centre line does not in itself prohibit it.
+
+- id: Q0037
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 22(2)]
+  text:
+    ko: 앞차가 도로에 뛰어든 동물과 부딪치지 않으려고 서행하고 있다. 뒤차 운전자의 행동으로 옳은 것은?
+    en: The vehicle ahead has slowed to a crawl to avoid an animal that has run into the road. What should you do?
+  options:
+    - ko: 좌측이 비어 있으면 좌측으로 앞지른다.
+      en: Overtake on the left if that side is clear.
+    - ko: 앞지르지 않고 속도를 줄여 뒤따른다.
+      en: Slow down and stay behind it.
+      correct: true
+    - ko: 경음기로 알린 다음 서행하며 앞지른다.
+      en: Sound the horn, then overtake slowly.
+    - ko: 동물이 왼쪽에 있으면 우측으로 앞지른다.
+      en: Overtake on the right if the animal is on the left.
+  explanation:
+    ko: 위험을 방지하기 위하여 정지하거나 서행하는 차는 앞지를 수 없습니다. 좌측이 비어 보여도 앞차가 피하려는 위험과 그대로 마주칠 수 있으므로 뒤에서 기다려야 합니다.
+    en: You must not overtake a vehicle that has stopped or slowed to prevent danger. Even if the left looks clear, you could meet the very hazard that it is avoiding.
+
+- id: Q0038
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 23, act 22(2)]
+  text:
+    ko: 경찰공무원의 지시에 따라 차들이 줄지어 서행하고 있다. 이 줄에 합류하는 방법으로 옳은 것은?
+    en: A line of vehicles is moving slowly on a police officer's instructions. How should you join it?
+  options:
+    - ko: 차선이 점선인 곳에서 줄 중간에 끼어든다.
+      en: Cut in partway along, where the lane line is broken.
+    - ko: 방향지시등을 켜고 줄의 앞쪽에 끼어든다.
+      en: Signal and cut in near the front.
+    - ko: 줄의 맨 뒤에서 차례대로 따라간다.
+      en: Join at the back and wait your turn.
+      correct: true
+    - ko: 줄이 완전히 멈춘 때에 차 사이로 끼어든다.
+      en: Cut in once the line has stopped.
+  explanation:
+    ko: 법령이나 경찰공무원의 지시에 따라, 또는 위험을 방지하려고 정지하거나 서행하는 차 앞으로는 끼어들 수 없습니다. 차선이 점선이거나 방향지시등을 켰더라도 끼어들기 금지 위반이 됩니다.
+    en: You must not cut in front of vehicles that have stopped or slowed to obey the law or a police officer, or to prevent danger. A broken lane line or a turn signal does not make it lawful.
+
+- id: Q0039
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 31(1)]
+  text:
+    ko: 서행 표지가 없어도 서행해야 하는 장소 2가지는?
+    en: In which two places must you drive slowly even without a sign?
+  options:
+    - ko: 도로가 구부러진 부근
+      en: Near a bend in the road
+      correct: true
+    - ko: 비탈길의 고갯마루 부근
+      en: Near the brow of a hill
+      correct: true
+    - ko: 직선으로 된 다리 위
+      en: On a straight bridge
+    - ko: 조명이 켜진 직선 터널 안
+      en: In a straight, lit tunnel
+  explanation:
+    ko: 교통정리가 없는 교차로, 도로가 구부러진 부근, 비탈길의 고갯마루 부근, 가파른 비탈길의 내리막에서는 서행해야 합니다. 다리 위와 터널 안은 앞지르기와 주차가 금지되는 곳이지만 법정 서행 장소는 아닙니다.
+    en: You must drive slowly at uncontrolled intersections, near bends, near the brow of a hill and down steep slopes. Bridges and tunnels are places where overtaking and parking are banned, but they are not on this list.
+
+- id: Q0040
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 31(2), act 31(1)]
+  text:
+    ko: 별도의 안전표지가 없을 때, 서행만으로는 부족하고 일시정지해야 하는 장소는?
+    en: With no sign posted, where must you come to a full stop and not merely drive slowly?
+  options:
+    - ko: 교통정리가 없고 교통이 빈번한 교차로
+      en: At a busy uncontrolled intersection
+      correct: true
+    - ko: 교통정리가 없고 좌우가 잘 보이는 한산한 교차로
+      en: At a quiet uncontrolled intersection with a clear view
+    - ko: 앞이 잘 보이지 않는 비탈길의 고갯마루 부근
+      en: Near the brow of a hill that hides the road ahead
+    - ko: 가파른 비탈길의 내리막
+      en: On a steep downhill slope
+  explanation:
+    ko: 교통정리가 없으면서 교통이 빈번하거나 좌우를 확인할 수 없는 교차로에서는 일시정지해야 합니다. 시야가 트인 한산한 교차로, 고갯마루 부근, 가파른 내리막은 서행 장소입니다.
+    en: A full stop is required at an uncontrolled intersection that is busy or where you cannot see left and right. A quiet one with a clear view, the brow of a hill and a steep descent call only for driving slowly.
+
+- id: Q0041
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 18(1)]
+  text:
+    ko: 유턴이 허용된 구역에서 유턴하려는데 반대 차로로 직진 차가 가까이 오고 있다. 올바른 행동은?
+    en: You are at a place where U-turns are allowed, but an oncoming vehicle is close. What should you do?
+  options:
+    - ko: 직진 차가 지나간 뒤 안전을 확인하고 유턴한다.
+      en: Wait for it to pass, check again and then turn.
+      correct: true
+    - ko: 유턴 구역에서는 유턴 차가 우선이므로 바로 돈다.
+      en: Turn now, as U-turns have priority at that place.
+    - ko: 전조등을 깜박여 알린 다음 먼저 유턴한다.
+      en: Flash your headlights and turn in front of it.
+    - ko: 반대 차로에 절반쯤 들어가 멈추고 양보를 기다린다.
+      en: Pull halfway across and wait for it to give way.
+  explanation:
+    ko: 보행자나 다른 차의 정상적인 통행을 방해할 우려가 있으면 유턴·횡단·후진을 해서는 안 됩니다. 유턴 허용 표지는 그 장소에서 돌 수 있다는 뜻일 뿐 직진 차보다 우선한다는 뜻이 아닙니다.
+    en: You must not make a U-turn, cross the road or reverse if that may obstruct pedestrians or other traffic. A U-turn sign allows the turn at that place, but gives no priority over oncoming vehicles.
+
+- id: Q0042
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 2]
+  text:
+    ko: 도로교통법상 앞지르기에 해당하는 것은?
+    en: Which of these is overtaking as the Road Traffic Act defines it?
+  options:
+    - ko: 옆 차로로 옮겨 그 차로의 앞차를 뒤따라가는 것
+      en: Moving into the next lane and following the traffic there
+    - ko: 앞서가는 차의 옆을 지나서 그 차의 앞으로 나가는 것
+      en: Going past the side of a vehicle ahead and out in front of it
+      correct: true
+    - ko: 옆 차로의 차와 같은 속도로 나란히 가는 것
+      en: Travelling alongside another vehicle at the same speed
+    - ko: 좁은 길에서 마주 오는 차의 옆을 지나가는 것
+      en: Going past an oncoming vehicle on a narrow road
+  explanation:
+    ko: 앞지르기란 앞서가는 다른 차의 옆을 지나서 그 차의 앞으로 나가는 것입니다. 차로만 옮기는 것은 진로 변경이며, 앞지르기와는 다른 규정이 적용됩니다.
+    en: Overtaking means passing the side of a vehicle that is going ahead of you and moving out in front of it. Simply moving into another lane is a lane change, which has its own rules.
+
+- id: Q0043
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 16(2)]
+  text:
+    ko: 일반 차가 노면전차 전용차로에 들어갈 수 있는 경우는?
+    en: When may an ordinary vehicle enter a tram-only lane?
+  options:
+    - ko: 좌회전하기 위하여 궤도부지를 가로지르는 경우
+      en: To cross the tracks when turning left
+      correct: true
+    - ko: 노면전차가 없을 때 앞차를 앞지르려는 경우
+      en: To overtake while no tram is in sight
+    - ko: 일반 차로가 정체되어 노면전차를 뒤따라가는 경우
+      en: To follow a tram past a queue of traffic
+    - ko: 동승자를 내려 주려고 잠시 정차하는 경우
+      en: To stop briefly and let a passenger off
+  explanation:
+    ko: 좌회전·우회전·횡단·회전을 위하여 궤도부지를 가로지를 때에는 노면전차 전용차로에 들어갈 수 있습니다. 그 밖의 예외는 시설 보수와 긴급자동차의 긴급 운행뿐이므로, 전차가 없다고 앞지르기에 이용할 수는 없습니다.
+    en: You may enter a tram lane to cut across the tracks when turning or crossing. The other exceptions are maintenance work and emergency vehicles on urgent duty, so an empty tram lane cannot be used for overtaking.
+
+- id: Q0044
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 17(2)]
+  text:
+    ko: 고속도로를 제외한 도로에서 구역이나 구간을 지정하여 속도를 제한할 수 있는 사람은? (보호구역 지정은 제외)
+    en: Leaving aside protection zones, who may set a lower speed limit for an area or section of a road that is not an expressway?
+  options:
+    - ko: 경찰청장
+      en: The Commissioner General of the national police
+    - ko: 국토교통부장관
+      en: The Minister of Land, Infrastructure and Transport
+    - ko: 한국도로교통공단 이사장
+      en: The head of the Korea Road Traffic Authority
+    - ko: 시·도경찰청장
+      en: The city or provincial police commissioner
+      correct: true
+  explanation:
+    ko: 고속도로를 제외한 도로의 속도는 시·도경찰청장이 구역이나 구간을 지정하여 제한할 수 있습니다. 경찰청장이 속도를 제한하는 도로는 고속도로입니다.
+    en: The city or provincial police commissioner may restrict speeds on roads other than expressways. The Commissioner General of the national police has that power for expressways.
+
+- id: Q0045
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [act 151-2, act 153(2), act 93(1)]
+  text:
+    ko: 최고속도보다 시속 100킬로미터를 초과한 속도로 3회 이상 자동차를 운전한 사람에 대한 처벌은?
+    en: What is the penalty for driving more than 100 km/h over the limit on three or more occasions?
+  options:
+    - ko: 6개월 이하의 징역이나 200만 원 이하의 벌금
+      en: Up to six months in prison or a fine of up to 2 million won
+    - ko: 100만 원 이하의 벌금 또는 구류
+      en: A fine of up to 1 million won, or detention
+    - ko: 1년 이하의 징역이나 500만 원 이하의 벌금
+      en: Up to one year in prison or a fine of up to 5 million won
+      correct: true
+    - ko: 30만 원 이하의 벌금이나 구류
+      en: A fine of up to 300,000 won, or detention
+  explanation:
+    ko: 최고속도를 시속 100킬로미터 넘게 초과하여 3회 이상 운전하면 1년 이하의 징역이나 500만 원 이하의 벌금에 처하고, 운전면허도 취소될 수 있습니다. 100만 원 이하의 벌금 또는 구류는 3회에 이르지 않은 경우의 처벌입니다.
+    en: Three or more offences at over 100 km/h above the limit carry up to a year in prison or a fine of up to 5 million won, and the licence may be revoked. The fine of up to 1 million won or detention applies before the third offence.
+
+- id: Q0046
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [general]
+  text:
+    ko: 정지거리에 관한 설명으로 옳은 것 2가지는?
+    en: Which two statements about stopping distance are correct?
+  options:
+    - ko: 속도가 2배가 되면 제동거리도 약 2배가 된다.
+      en: Doubling the speed roughly doubles the braking distance.
+    - ko: 공주거리는 브레이크가 듣기 시작한 뒤에 간 거리이다.
+      en: Thinking distance is the distance covered once the brakes bite.
+    - ko: 정지거리는 공주거리와 제동거리를 합한 것이다.
+      en: It is the thinking distance plus the braking distance.
+      correct: true
+    - ko: 운전자가 피로하면 공주거리가 길어진다.
+      en: Tiredness lengthens the thinking distance.
+      correct: true
+  explanation:
+    ko: 정지거리는 위험을 발견한 뒤 브레이크가 듣기 전까지 가는 공주거리와, 그 뒤 멈출 때까지 가는 제동거리의 합입니다. 피로하면 반응이 늦어져 공주거리가 늘어납니다. 제동거리는 속도의 제곱에 비례하므로 속도가 2배이면 약 4배가 됩니다.
+    en: Stopping distance is the thinking distance, covered before the brakes act, plus the braking distance. Tiredness slows your reactions and lengthens the first part. Braking distance grows with the square of speed, so twice the speed needs about four times the distance.
+
+- id: Q0047
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [general]
+  text:
+    ko: 급하게 굽은 길을 안전하게 통과하는 방법은?
+    en: What is the safe way to take a sharp bend?
+  options:
+    - ko: 속도를 유지하다가 가장 많이 굽은 곳에서 세게 제동한다.
+      en: Keep your speed, then brake hard at the tightest point.
+    - ko: 원심력을 이겨 내도록 가속하면서 들어간다.
+      en: Accelerate into it to overcome the outward pull.
+    - ko: 굽은 길에 들어가기 전 직선 구간에서 충분히 감속한다.
+      en: Slow down well on the straight, before you enter the bend.
+      correct: true
+    - ko: 기어를 중립에 놓고 탄력으로 통과한다.
+      en: Select neutral and coast through it.
+  explanation:
+    ko: 차를 바깥쪽으로 밀어내는 원심력은 속도의 제곱에 비례하므로 굽은 길에 들어가기 전에 속도를 줄여야 합니다. 도는 도중에 세게 제동하면 타이어가 접지력을 잃고 미끄러지기 쉽습니다.
+    en: The outward force on a bend grows with the square of your speed, so slow down before you reach it. Braking hard while turning can make the tyres lose their grip.
