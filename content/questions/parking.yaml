@@ -1,0 +1,424 @@
+- id: Q1201
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 2]
+  text:
+    ko: 도로교통법상 정차가 아니라 주차에 해당하는 것 2가지는?
+    en: Under the Road Traffic Act, which two count as parking and not as stopping?
+  options:
+    - ko: 동승자를 내려 주려고 1분 동안 멈추었다가 출발하는 경우
+      en: Pulling up for one minute to let a passenger off
+    - ko: 운전자가 탄 채로 일행을 기다리며 10분 동안 서 있는 경우
+      en: Waiting ten minutes for someone while you stay at the controls
+      correct: true
+    - ko: 운전자가 탄 채로 2분 동안 멈추어 지도를 확인하는 경우
+      en: Pulling up for two minutes to check a map, staying at the controls
+    - ko: 3분 동안 차를 떠나 가게에 들어가 즉시 운전할 수 없는 경우
+      en: Leaving the vehicle for three minutes to go inside a shop
+      correct: true
+  explanation:
+    ko: 정차는 5분을 넘지 않는 정지 상태로서 주차가 아닌 것을 말합니다. 차를 계속 세워 두면 운전자가 타고 있어도 주차이고, 차를 떠나 즉시 운전할 수 없으면 5분이 안 되어도 주차입니다.
+    en: Stopping means a halt of no more than five minutes that is not parking. A longer wait is parking even with the driver aboard, and so is leaving the vehicle so that you cannot drive it at once, however briefly.
+
+- id: Q1202
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 32]
+  text:
+    ko: 정차와 주차가 모두 금지되는 범위는 횡단보도로부터 몇 미터까지인가?
+    en: How far from a pedestrian crossing does the ban on stopping and parking extend?
+  options:
+    - ko: 3미터
+      en: 3 metres
+    - ko: 5미터
+      en: 5 metres
+    - ko: 7미터
+      en: 7 metres
+    - ko: 10미터
+      en: 10 metres
+      correct: true
+  explanation:
+    ko: 횡단보도 위와 횡단보도로부터 10미터 이내에서는 정차와 주차를 할 수 없습니다. 세워 둔 차가 길을 건너는 사람을 가리기 때문입니다. 5미터는 교차로 가장자리나 도로 모퉁이에 적용되는 거리입니다.
+    en: You must not stop or park on a pedestrian crossing or within 10 metres of it, where your vehicle would hide people crossing. Five metres is the distance for the edge of an intersection or a road corner.
+
+- id: Q1203
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 32]
+  text:
+    ko: 교차로의 가장자리나 도로의 모퉁이로부터 정차와 주차가 금지되는 거리는?
+    en: How far from the edge of an intersection or a road corner does the ban on stopping and parking extend?
+  options:
+    - ko: 3미터 이내
+      en: 3 metres
+    - ko: 5미터 이내
+      en: 5 metres
+      correct: true
+    - ko: 10미터 이내
+      en: 10 metres
+    - ko: 30미터 이내
+      en: 30 metres
+  explanation:
+    ko: 교차로 안은 물론 교차로의 가장자리나 도로의 모퉁이로부터 5미터 이내에서도 정차와 주차가 금지됩니다. 10미터는 횡단보도, 건널목, 버스정류지, 안전지대에 적용되는 거리입니다.
+    en: Stopping and parking are banned in an intersection and within 5 metres of its edge or of a road corner. Ten metres applies to pedestrian crossings, level crossings, bus stops and safety zones.
+
+- id: Q1204
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 32, decree 10-3(2)]
+  text:
+    ko: 소화전 등 소방용수시설 주변의 정차와 주차에 관한 설명으로 옳은 것은?
+    en: Which statement about stopping and parking near a fire hydrant is correct?
+  options:
+    - ko: 5미터 이내에서는 주차만 금지되고 정차는 허용된다.
+      en: Within 5 metres you may stop but not park.
+    - ko: 5미터 이내에서는 정차와 주차가 모두 금지된다.
+      en: Both are banned within 5 metres.
+      correct: true
+    - ko: 금지되는 범위는 시설로부터 3미터까지이다.
+      en: The ban ends 3 metres from the hydrant.
+    - ko: 연석이 적색으로 칠해진 곳에서만 금지된다.
+      en: The ban applies only where the kerb is red.
+  explanation:
+    ko: 소방용수시설이나 비상소화장치로부터 5미터 이내에서는 잠깐의 정차도 할 수 없습니다. 적색 표시는 소방활동에 특히 중요한 곳에 더하는 것이며, 표시가 없어도 금지됩니다.
+    en: You must not even stop briefly within 5 metres of a hydrant or emergency fire-fighting equipment. Red markings are added at especially important sites, but the ban applies without them.
+
+- id: Q1205
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 32, act 33]
+  text:
+    ko: 다른 금지 사유가 없을 때, 정차와 주차가 모두 금지되는 곳 2가지는?
+    en: With no other restriction in force, in which two places are both stopping and parking banned?
+  options:
+    - ko: 비상소화장치로부터 8미터 떨어진 곳
+      en: 8 metres from emergency fire-fighting equipment
+    - ko: 안전지대로부터 8미터 떨어진 곳
+      en: 8 metres from a safety zone
+      correct: true
+    - ko: 철길 건널목의 가장자리로부터 8미터 떨어진 곳
+      en: 8 metres from the edge of a level crossing
+      correct: true
+    - ko: 도로공사 구역의 가장자리로부터 8미터 떨어진 곳
+      en: 8 metres from the edge of roadworks
+  explanation:
+    ko: 안전지대의 사방과 건널목의 가장자리로부터 10미터 이내에서는 정차와 주차가 금지됩니다. 비상소화장치 주변의 금지 범위는 5미터이고, 도로공사 구역 주변은 5미터 이내의 주차만 금지됩니다.
+    en: Stopping and parking are banned within 10 metres of any side of a safety zone and of the edge of a level crossing. The ban around fire-fighting equipment reaches 5 metres, and near roadworks only parking is banned, within 5 metres.
+
+- id: Q1206
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 32]
+  text:
+    ko: 버스정류지 표지판에서 6미터 떨어진 곳에 일행을 내려 주려고 한다. 버스가 아닌 차의 운전자가 할 행동으로 옳은 것은?
+    en: You are not driving a bus, and your passenger asks to get off 6 metres from a bus stop sign. What should you do?
+  options:
+    - ko: 표지판에서 10미터 넘게 떨어진 곳으로 가서 정차한다.
+      en: Go on and stop more than 10 metres from the sign.
+      correct: true
+    - ko: 표지판에서 5미터 넘게 떨어졌으므로 그곳에 정차한다.
+      en: Stop there, as it is more than 5 metres from the sign.
+    - ko: 들어오는 버스가 없으면 그곳에 잠시 정차한다.
+      en: Stop there briefly if no bus is approaching.
+    - ko: 비상점멸등을 켜고 5분 이내로 그곳에 정차한다.
+      en: Stop there for under five minutes with hazard lights on.
+  explanation:
+    ko: 버스정류지를 표시하는 기둥·표지판·선으로부터 10미터 이내에서는 정차와 주차가 금지됩니다. 노선에 따라 승객을 태우고 내리는 버스는 예외이지만, 다른 차는 버스가 없을 때에도 세울 수 없습니다.
+    en: Stopping and parking are banned within 10 metres of the post, sign or line that marks a bus stop. Buses serving the stop are exempt, but other vehicles may not stop there even when no bus is near.
+
+- id: Q1207
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 33, act 32]
+  text:
+    ko: 도로교통법이 정차·주차 금지 장소가 아니라 주차 금지 장소로 정한 곳 2가지는?
+    en: Which two places does the Road Traffic Act list as no-parking places, and not as places where stopping is banned too?
+  options:
+    - ko: 터널 안
+      en: In a tunnel
+      correct: true
+    - ko: 교차로 안
+      en: In an intersection
+    - ko: 철길 건널목 위
+      en: On a level crossing
+    - ko: 다리 위
+      en: On a bridge
+      correct: true
+  explanation:
+    ko: 터널 안과 다리 위는 주차 금지 장소입니다. 교차로와 건널목은 주차뿐 아니라 정차도 금지되는 장소입니다. 다만 터널이나 다리라도 표지나 노면표시로 정차를 금지한 곳에서는 정차할 수 없습니다.
+    en: Tunnels and bridges are no-parking places. In intersections and on level crossings, stopping is banned as well. Signs or markings may still ban stopping in a particular tunnel or on a particular bridge.
+
+- id: Q1208
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 33]
+  text:
+    ko: 도로공사를 하고 있는 곳에서는 공사 구역의 양쪽 가장자리로부터 몇 미터까지 주차가 금지되는가?
+    en: How far from either end of a roadworks site does the parking ban extend?
+  options:
+    - ko: 5미터
+      en: 5 metres
+      correct: true
+    - ko: 10미터
+      en: 10 metres
+    - ko: 15미터
+      en: 15 metres
+    - ko: 20미터
+      en: 20 metres
+  explanation:
+    ko: 도로공사 구역의 양쪽 가장자리로부터 5미터 이내에는 주차할 수 없습니다. 횡단보도나 버스정류지 주변의 10미터 기준과 혼동하지 않아야 합니다.
+    en: Parking is banned within 5 metres of either edge of a roadworks site. Do not confuse this with the 10 metres that applies to pedestrian crossings and bus stops.
+
+- id: Q1209
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 32]
+  text:
+    ko: 보도와 차도가 구분된 도로에서 보도에 차를 세우는 것에 관한 설명으로 옳은 것은?
+    en: A road has a separate pavement. Which statement about leaving a vehicle on the pavement is correct?
+  options:
+    - ko: 보행자가 지나갈 공간을 남기면 보도에 주차할 수 있다.
+      en: You may park on it if you leave room for pedestrians to pass.
+    - ko: 한쪽 바퀴만 보도에 올리면 잠시 정차할 수 있다.
+      en: You may stop with the wheels on one side of the vehicle up on the kerb.
+    - ko: 배달 중인 원동기장치자전거는 보도에 정차할 수 있다.
+      en: A moped may stop on it while making a delivery.
+    - ko: 차도와 보도에 걸쳐 설치된 노상주차장에는 주차할 수 있다.
+      en: You may park in an official bay that spans the road and pavement.
+      correct: true
+  explanation:
+    ko: 보도에서는 정차와 주차가 모두 금지되며, 주차장법에 따라 차도와 보도에 걸쳐 설치된 노상주차장은 예외입니다. 공간을 남기거나 바퀴 일부만 올려도 위반이고, 배달 중인 원동기장치자전거도 마찬가지입니다.
+    en: Stopping and parking on the pavement are banned, except in an official on-street bay laid out across the road and pavement. Leaving room or mounting the kerb only partly is still an offence, and delivery mopeds are not exempt.
+
+- id: Q1210
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 33]
+  text:
+    ko: 다중이용업소가 있는 건축물로서 소방본부장의 요청에 따라 시·도경찰청장이 지정한 곳의 주변에 적용되는 규제는?
+    en: At the fire chief's request, the police have designated a building that houses public venues such as karaoke rooms. What restriction applies around it?
+  options:
+    - ko: 10미터 이내 주차 금지
+      en: No parking within 10 metres
+    - ko: 5미터 이내 주차 금지
+      en: No parking within 5 metres
+      correct: true
+    - ko: 5미터 이내 정차 및 주차 금지
+      en: No stopping or parking within 5 metres
+    - ko: 10미터 이내 정차 및 주차 금지
+      en: No stopping or parking within 10 metres
+  explanation:
+    ko: 지정된 다중이용업소 건축물로부터 5미터 이내는 주차 금지 장소입니다. 같은 5미터라도 소화전 등 소방시설 주변은 정차까지 금지된다는 점이 다릅니다.
+    en: Parking is banned within 5 metres of such a designated building. The distance is the same as for a fire hydrant, but beside a hydrant stopping is banned as well.
+
+- id: Q1211
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 34, decree 11(1)]
+  text:
+    ko: 차도와 보도의 구별이 없는 도로에서 정차할 때, 도로의 오른쪽 가장자리로부터 중앙 쪽으로 두어야 하는 최소 거리는?
+    en: When you stop on a road with no separate pavement, what is the smallest gap you must leave from its right-hand edge?
+  options:
+    - ko: 10센티미터
+      en: 10 centimetres
+    - ko: 30센티미터
+      en: 30 centimetres
+    - ko: 50센티미터
+      en: 50 centimetres
+      correct: true
+    - ko: 100센티미터
+      en: 100 centimetres
+  explanation:
+    ko: 차도와 보도의 구별이 없는 도로에서는 오른쪽 가장자리로부터 50센티미터 이상 띄워 정차해야 합니다. 가장자리에 바짝 붙이면 보행자가 지나갈 공간이 없어집니다.
+    en: Where there is no separate pavement, you must stop at least 50 centimetres from the right-hand edge. Pulling in tight would leave pedestrians no room to pass.
+
+- id: Q1212
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 34, decree 11(1), decree 11(2)]
+  text:
+    ko: 보도와 차도가 구분되고 정차가 금지되지 않은 도로에서 정차하는 방법으로 옳은 것은?
+    en: Stopping is allowed on a road with a separate pavement. Where should you pull up?
+  options:
+    - ko: 다른 교통을 방해하지 않도록 차도의 오른쪽 가장자리에 세운다.
+      en: At the right edge of the carriageway, clear of other traffic
+      correct: true
+    - ko: 목적지가 길 건너편이면 차도의 왼쪽 가장자리에 세운다.
+      en: At the left edge, if your destination is across the road
+    - ko: 가장자리에 빈 곳이 없으면 주차된 차 옆 차로를 막고 세운다.
+      en: In the traffic lane beside a parked car, if the kerb is full
+    - ko: 차도를 넓게 비우도록 오른쪽 바퀴를 보도에 올리고 세운다.
+      en: With your right wheels on the pavement, to keep the road clear
+  explanation:
+    ko: 정차할 때에는 차도의 오른쪽 가장자리에, 다른 교통에 방해가 되지 않도록 세워야 합니다. 주차된 차 옆에 이중으로 세우면 통행을 막고, 보도에 걸쳐 세우면 보도 정차 금지를 어기게 됩니다.
+    en: You must stop at the right edge of the carriageway without obstructing other traffic. Double parking blocks the lane, and mounting the kerb breaks the ban on stopping on the pavement.
+
+- id: Q1213
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [act 34-3, decree 11(3)]
+  text:
+    ko: 경사진 곳에 자동차를 주차하고 떠날 때, 주차 브레이크를 건 다음에 하는 미끄럼 방지 조치로 옳은 것 2가지는?
+    en: You are parking a car on a slope and have applied the parking brake. Which two are correct further precautions against rolling?
+  options:
+    - ko: 바퀴의 내리막 쪽에 고임목을 받친다.
+      en: Put a chock on the downhill side of a wheel.
+      correct: true
+    - ko: 바퀴의 오르막 쪽에 고임목을 받친다.
+      en: Put a chock on the uphill side of a wheel.
+    - ko: 조향장치를 가까운 도로 가장자리 쪽으로 돌려놓는다.
+      en: Turn the steering towards the nearer edge of the road.
+      correct: true
+    - ko: 앞바퀴를 도로와 나란하게 똑바로 맞추어 놓는다.
+      en: Set the front wheels straight, in line with the road.
+  explanation:
+    ko: 경사진 곳에서는 주차 브레이크를 건 뒤 바퀴의 내리막 쪽에 고임목을 받치거나 조향장치를 가까운 도로 가장자리 쪽으로 돌려놓는 등의 조치를 해야 합니다. 오르막 쪽의 고임목이나 똑바로 놓인 바퀴는 차가 굴러 내려가는 것을 막지 못합니다.
+    en: After applying the parking brake, you must take a step such as chocking the downhill side of a wheel or turning the steering towards the nearer edge of the road. An uphill chock or straight wheels will not stop the car rolling away.
+
+- id: Q1214
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [act 34-3, decree 11(3)]
+  text:
+    ko: 경사진 곳에서 고임목 설치 등의 미끄럼 방지 조치를 하지 않아도 되는 경우는?
+    en: When do you NOT need to chock a wheel or take a similar precaution on a slope?
+  options:
+    - ko: 운전석에서 직접 브레이크를 밟고 있는 경우
+      en: You stay in the driver's seat with the brake pressed.
+      correct: true
+    - ko: 도로가 아닌 아파트 주차장에 주차하는 경우
+      en: You park off the road, in an apartment car park.
+    - ko: 5분 안에 돌아올 생각으로 차를 떠나는 경우
+      en: You leave the car for less than five minutes.
+    - ko: 동승자를 조수석에 남겨 두고 차를 떠나는 경우
+      en: You leave the car with a passenger in the front seat.
+  explanation:
+    ko: 운전자가 운전석을 떠나지 않고 직접 제동장치를 작동하고 있을 때에는 별도의 조치가 필요 없습니다. 이 의무는 도로 밖의 경사진 곳에도 적용되고, 잠깐 떠나거나 동승자가 남아 있어도 면제되지 않습니다.
+    en: The exception is a driver who stays in the seat and keeps the brake applied. The duty also covers slopes off the road, and neither a short absence nor a passenger left inside removes it.
+
+- id: Q1215
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [decree annex 8, decree 10-3(2)]
+  text:
+    ko: 소방시설 주변의 적색 정차·주차 금지 표시가 있는 곳에 승용자동차를 세운 운전자의 범칙금은? (보호구역은 제외)
+    en: What is the on-the-spot fine for stopping a car on the red no-stopping markings beside a fire-fighting facility, outside any protection zone?
+  options:
+    - ko: 3만 원
+      en: 30,000 won
+    - ko: 4만 원
+      en: 40,000 won
+    - ko: 6만 원
+      en: 60,000 won
+    - ko: 8만 원
+      en: 80,000 won
+      correct: true
+  explanation:
+    ko: 안전표지가 설치된 소방시설 주변에 정차하거나 주차하면 승용자동차의 범칙금은 8만 원입니다. 일반적인 정차·주차 금지 위반의 범칙금인 4만 원의 두 배입니다.
+    en: Stopping or parking a car at a marked fire-fighting facility carries an on-the-spot fine of 80,000 won. That is twice the 40,000 won for an ordinary stopping or parking offence.
+
+- id: Q1216
+  classes: [C2, C1, LARGE_SPECIAL]
+  source: [decree annex 6]
+  text:
+    ko: 같은 장소에서 정차·주차 위반이 일정 시간 이상 계속되면 과태료가 1만 원 더 부과된다. 그 기준 시간은?
+    en: The administrative fine for illegal parking rises by 10,000 won once the vehicle has stayed in the same place for how long?
+  options:
+    - ko: 30분
+      en: 30 minutes
+    - ko: 1시간
+      en: 1 hour
+    - ko: 2시간
+      en: 2 hours
+      correct: true
+    - ko: 4시간
+      en: 4 hours
+  explanation:
+    ko: 같은 장소에서 2시간 이상 정차·주차 위반을 하면 과태료가 1만 원 늘어납니다. 일반적인 금지 장소의 승용자동차라면 2시간 미만은 4만 원, 2시간 이상은 5만 원입니다.
+    en: The administrative fine is 10,000 won higher when the offence lasts two hours or more in the same place. For a car in an ordinary no-parking place, it is 40,000 won for a shorter stay and 50,000 won from two hours.
+
+- id: Q1217
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 35(1), act 36(1)]
+  text:
+    ko: 교통에 방해가 되는 주차위반 차의 운전자에게 도로교통법에 따라 이동을 명할 수 있는 사람 2가지는?
+    en: An illegally parked vehicle is obstructing traffic. Which two people may order its driver to move it under the Road Traffic Act?
+  options:
+    - ko: 견인 대행업체의 직원
+      en: An employee of a contracted towing company
+    - ko: 인근 건물의 주차 관리인
+      en: The parking attendant of a nearby building
+    - ko: 경찰공무원
+      en: A police officer
+      correct: true
+    - ko: 시장등이 임명한 단속 담당 공무원
+      en: An enforcement official appointed by the mayor
+      correct: true
+  explanation:
+    ko: 주차 방법의 변경이나 이동은 경찰공무원과 시장등이 임명한 공무원이 명할 수 있습니다. 견인 대행업체는 견인·보관·반환 업무를 대행할 뿐 명령 권한은 없습니다.
+    en: Police officers and officials appointed by the mayor or governor may order a vehicle to be re-parked or moved. A towing contractor only tows, stores and returns vehicles, and has no power to give such an order.
+
+- id: Q1218
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 35(2), act 35(6), decree 15(1)]
+  text:
+    ko: 운전자가 없는 주차위반 차가 교통을 방해하여 견인되었다. 견인·보관 비용에 관한 설명으로 옳은 것은?
+    en: An unattended, illegally parked vehicle was obstructing traffic and has been towed away. Who bears the towing and storage costs?
+  options:
+    - ko: 과태료나 범칙금에 포함되어 있어 따로 내지 않는다.
+      en: Nobody pays separately, as the fine includes them
+    - ko: 견인을 결정한 지방자치단체가 부담한다.
+      en: The local authority that ordered the tow
+    - ko: 차의 사용자가 과태료나 범칙금과 별도로 부담한다.
+      en: Its owner or keeper pays them, in addition to any fine
+      correct: true
+    - ko: 당일에 차를 찾아가면 경찰서가 부담한다.
+      en: The police, if it is collected on the same day
+  explanation:
+    ko: 주차위반 차의 이동·보관·공고 등에 든 비용은 소유자나 관리를 위탁받은 사람, 곧 차의 사용자가 부담합니다. 이 비용은 과태료나 범칙금에 포함되지 않으며, 차를 돌려받을 때 따로 징수됩니다.
+    en: The costs of removing and storing the vehicle fall on its owner or the person entrusted with it. They are not part of the fine, and are collected separately when the vehicle is returned.
+
+- id: Q1219
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 35(5), decree 13(4)]
+  text:
+    ko: 주차위반으로 견인된 차는 반환에 필요한 조치나 공고를 한 날부터 얼마 안에 반환을 요구하지 않으면 매각 또는 폐차될 수 있는가?
+    en: A vehicle towed for illegal parking may be sold or scrapped if nobody claims it within what period of the notice?
+  options:
+    - ko: 14일
+      en: 14 days
+    - ko: 1개월
+      en: 1 month
+      correct: true
+    - ko: 3개월
+      en: 3 months
+    - ko: 6개월
+      en: 6 months
+  explanation:
+    ko: 반환에 필요한 조치나 공고를 한 날부터 1개월 이내에 반환을 요구하지 않으면 그 차를 매각하거나 폐차할 수 있습니다. 14일은 사용자나 운전자를 알 수 없을 때 게시판에 공고하는 기간입니다.
+    en: The vehicle may be sold or scrapped if it is not claimed within one month of the notification or public notice. Fourteen days is how long a notice is posted when the owner or driver cannot be identified.
+
+- id: Q1220
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [act 34-2(2)]
+  text:
+    ko: 주차 금지 구간으로 지정된 도로에 '승용자동차, 토요일·일요일 09시~18시 주차 허용'이라는 안전표지가 있다. 이곳에 주차할 수 있는 경우는?
+    en: On a designated no-parking stretch, an official sign allows cars to park on Saturdays and Sundays from 09:00 to 18:00. Which of these may park there?
+  options:
+    - ko: 토요일 17시부터 20시까지 세우는 승용자동차
+      en: A car, from 17:00 to 20:00 on Saturday
+    - ko: 일요일 13시부터 15시까지 세우는 화물자동차
+      en: A lorry, from 13:00 to 15:00 on Sunday
+    - ko: 금요일 10시부터 11시까지 세우는 승용자동차
+      en: A car, from 10:00 to 11:00 on Friday
+    - ko: 일요일 10시부터 12시까지 세우는 승용자동차
+      en: A car, from 10:00 to 12:00 on Sunday
+      correct: true
+  explanation:
+    ko: 시·도경찰청장이 안전표지로 구역·시간·방법과 차의 종류를 정하여 허용한 곳에서는 그 조건 안에서만 주차할 수 있습니다. 허용 시간에 세웠더라도 시간이 끝난 뒤까지 두거나 차의 종류가 다르면 위반입니다.
+    en: A sign may allow parking on a restricted stretch for a stated area, time, manner and type of vehicle, and every condition must be met. Arriving within the hours does not let you stay beyond them, and other types of vehicle are not covered.
+
+- id: Q1221
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
+  source: [decree 13(3), rule 22(2)]
+  text:
+    ko: 주차위반 차를 견인한 뒤의 절차로 옳은 것은?
+    en: What happens after an illegally parked vehicle has been towed away?
+  options:
+    - ko: 24시간이 지나도 찾아가지 않으면 그 차의 등록을 곧바로 말소한다.
+      en: If it is uncollected after 24 hours, its registration is cancelled at once.
+    - ko: 견인한 날부터 7일 동안은 비용을 내도 차를 돌려받을 수 없다.
+      en: It is held for seven days, even if the costs have been paid.
+    - ko: 24시간이 지나도 찾아가지 않으면 보관장소를 등기우편으로 알린다.
+      en: If it is uncollected after 24 hours, a registered letter says where it is.
+      correct: true
+    - ko: 사용자가 먼저 문의하기 전에는 보관장소를 알리지 않는다.
+      en: Its location is not given out until the owner asks.
+  explanation:
+    ko: 차를 견인하면 그 차가 있던 곳에 견인 사실과 보관장소를 표시합니다. 24시간이 지나도 인수하지 않으면 사용자나 운전자에게 보관장소 등을 등기우편으로 통지하며, 이 시간이 지났다고 등록이 말소되는 것은 아닙니다.
+    en: A notice is left at the spot, saying that the vehicle was towed and where it is kept. If it is not collected within 24 hours, the owner or driver is told by registered post; its registration is not cancelled at that point.
