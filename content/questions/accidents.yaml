@@ -96,8 +96,8 @@
     - ko: 경찰공무원이 지시한 경우에만 구호하면 된다.
       en: You need to help only if the police tell you to.
   explanation:
-    ko: 사고 후 정차하고 사상자를 구호할 의무는 누구의 잘못인지와 관계없이 사고에 관련된 차의 운전자에게 있습니다. 이 조치를 하지 않으면 5년 이하의 징역이나 1천500만 원 이하의 벌금에 처할 수 있습니다.
-    en: The duty to stop and help falls on the drivers involved, whoever was to blame. Failing in it can bring up to 5 years in prison or a fine of up to 15 million won.
+    ko: 법은 교통사고가 나면 그 차의 운전자가 즉시 정차하여 사상자를 구호하도록 하며, 과실이 없는 운전자를 예외로 두지 않습니다. 이 조치를 하지 않으면 5년 이하의 징역이나 1천500만 원 이하의 벌금에 처할 수 있습니다.
+    en: The Act requires a driver in an accident to stop at once and help anyone hurt, and makes no exception for a driver who is not at fault. Failing to do so can bring up to 5 years in prison or a fine of up to 15 million won.
 
 - id: Q1006
   classes: [C2, C1, LARGE_SPECIAL]
@@ -162,23 +162,23 @@
 
 - id: Q1009
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 54(1), aggravated-act 5-3(1)]
+  source: [act 54(1), act 54(2)]
   text:
-    ko: 부주의로 어린이와 부딪쳤는데, 무릎에서 피가 나는 어린이가 괜찮다며 가려고 한다. 운전자의 조치로 옳은 것은?
-    en: You carelessly knock down a child. The child's knee is bleeding, but the child says it is fine and starts to leave. What should you do?
+    ko: 부주의로 어린이와 부딪쳐 어린이의 무릎에서 피가 난다. 어린이가 괜찮다고 말할 때 도로교통법상 운전자의 조치로 옳은 것은?
+    en: You carelessly knock down a child, whose knee is bleeding. The child says it is fine. What does the Road Traffic Act require?
   options:
-    - ko: 본인이 괜찮다고 하였으므로 그대로 출발한다.
-      en: Drive on, since the child has told you that nothing is wrong.
-    - ko: 약을 살 돈을 건네고 그대로 출발한다.
-      en: Hand over some money for medicine and drive on.
-    - ko: 우선 출발하고 나중에 연락이 오면 보험으로 처리한다.
-      en: Drive on, and claim on your insurance if anyone gets in touch.
-    - ko: 치료를 받게 하고 보호자와 경찰에 알린다.
-      en: Get the child treated, and tell a guardian and the police.
+    - ko: 괜찮다는 말을 녹음해 두고 출발한다.
+      en: Record the child saying so, then drive on.
+    - ko: 치료비와 명함을 어린이에게 건네고 출발한다.
+      en: Give the child money for treatment and your card, then drive on.
+    - ko: 보험회사에 사고를 접수하고 구호는 보험회사에 맡긴다.
+      en: Tell your insurer about the accident and leave any care to them.
+    - ko: 구호하고 인적 사항을 알리며 경찰에 신고한다.
+      en: Help the child, give your details and report it to the police.
       correct: true
   explanation:
-    ko: 사람이 다친 사고에서는 구호조치를 하고 인적 사항을 제공하여야 합니다. 다친 어린이의 괜찮다는 말만 믿거나 돈만 주고 떠나면 도주 사고로 가중처벌될 수 있습니다.
-    en: When someone is hurt you must give help and your personal details. Leaving on an injured child's word, or after only handing over money, can be punished as a hit and run.
+    ko: 사람이 다친 사고에서는 즉시 정차하여 구호하고, 인적 사항을 제공하며, 지체 없이 경찰에 신고하여야 합니다. 다친 사람이 괜찮다고 말하거나 돈과 명함을 건넸다는 것은 법에 정한 예외가 아닙니다.
+    en: When someone is hurt you must stop at once, give help, provide your details and report to the police without delay. The Act makes no exception because the injured person says it is fine or has been handed money and a card.
 
 - id: Q1010
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -365,23 +365,23 @@
 
 - id: Q1019
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 29(4)]
+  source: [act 30, act 2, decree 3(1)]
   text:
-    ko: 교차로에 들어서기 직전에 뒤에서 긴급자동차가 사이렌을 울리며 접근한다. 운전자의 조치로 옳은 것은?
-    en: Just before you enter an intersection, an emergency vehicle approaches from behind with its siren on. What must you do?
+    ko: 소방차에 적용되는 긴급자동차의 특례에 대한 설명으로 옳은 것은?
+    en: Which statement about the exemptions that a fire engine has as an emergency vehicle is correct?
   options:
-    - ko: 교차로를 피하여 일시정지한다.
-      en: Come to a full stop clear of the intersection.
+    - ko: 사이렌을 울리며 긴급 출동할 때에는 끼어들기를 할 수 있다.
+      en: It may cut in while on an emergency call with its siren on.
       correct: true
-    - ko: 교차로 안으로 들어가 한가운데에 정지한다.
-      en: Enter the intersection and stop in the middle of it.
-    - ko: 녹색 신호이면 속도를 높여 앞서 달린다.
-      en: Speed up to stay ahead if the light is green.
-    - ko: 멈추지 않고 서행하면서 가던 길을 간다.
-      en: Carry on slowly on your way without stopping.
+    - ko: 긴급자동차에 대하여 따로 정한 속도 제한도 적용받지 않는다.
+      en: It may ignore a speed limit set specifically for emergency vehicles.
+    - ko: 출동을 마치고 소방서로 돌아갈 때에도 특례를 적용받는다.
+      en: It keeps the exemptions while returning to the station after a call.
+    - ko: 긴급 출동 중이면 사이렌과 경광등을 모두 꺼도 특례를 적용받는다.
+      en: It keeps the exemptions on a call with both siren and beacon off.
   explanation:
-    ko: 교차로나 그 부근에서 긴급자동차가 접근하면 교차로를 피하여 일시정지하여야 합니다. 서행만으로는 부족하고, 교차로 안에 멈추면 긴급자동차의 길을 막게 됩니다.
-    en: At or near an intersection you must keep clear of it and come to a full stop for an approaching emergency vehicle. Slowing down is not enough, and stopping inside the intersection blocks its path.
+    ko: 긴급자동차에는 속도 제한, 앞지르기 금지, 끼어들기 금지가 적용되지 않지만, 긴급자동차에 대하여 따로 정한 속도 제한은 지켜야 합니다. 소방차는 본래의 긴급한 용도로 운행하면서 사이렌을 울리거나 경광등을 켠 때에만 이 특례를 적용받습니다.
+    en: Emergency vehicles are exempt from speed limits and from the bans on overtaking and cutting in, but must obey a limit set specifically for them. A fire engine has these exemptions only while in use for its urgent purpose, with its siren or beacon on.
 
 - id: Q1020
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -446,7 +446,7 @@
 
 - id: Q1023
   classes: [C2, C1, LARGE_SPECIAL]
-  source: [decree 3(2), decree 2(2)]
+  source: [decree 3(2), decree 2(2), rule 29]
   text:
     ko: 자가용 승용자동차로 생명이 위급한 환자를 병원에 옮기고 있다. 긴급한 운행임을 알리는 방법으로 옳은 것은?
     en: You are rushing a patient whose life is in danger to hospital in a private car. How should you show that the journey is an emergency?
@@ -466,7 +466,7 @@
 
 - id: Q1024
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 29(1), act 29(2), act 29(3), act 54(1)]
+  source: [act 29(1), act 29(2), act 29(3), act 54(5)]
   text:
     ko: 긴급 출동 중인 구급차의 통행에 대한 설명으로 옳은 것 2가지는?
     en: Which two statements about an ambulance on an emergency call are correct?
@@ -479,8 +479,8 @@
       correct: true
     - ko: 사이렌을 울리는 동안에는 교통안전에 주의할 의무가 없다.
       en: Its driver has no duty of care while the siren is sounding.
-    - ko: 교통사고를 내더라도 구호조치와 신고는 아무도 할 필요가 없다.
-      en: If it causes an accident, nobody need give help or report it.
+    - ko: 사람을 다치게 하여도 별도의 조치 없이 운전을 계속할 수 있다.
+      en: If it injures someone, it may drive on without arranging any help.
   explanation:
     ko: 긴급자동차는 긴급하고 부득이한 경우 도로의 중앙이나 좌측으로 통행하고 정지하지 않을 수 있습니다. 그때에도 교통안전에 특히 주의하여야 하며, 사고를 내면 직접 또는 동승자를 통해 구호와 신고를 하여야 합니다.
     en: When urgent and unavoidable, an emergency vehicle may use the centre or left of the road and need not stop. Its driver must still take special care, and after an accident must give help and report it or have a passenger do so.

@@ -144,8 +144,8 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 2, act 44(1), act 148-2(3)]
   text:
-    ko: 도로에 해당하지 않는 아파트 지하주차장에서 술에 취한 상태로 자동차등을 운전한 경우에 대한 설명으로 옳은 것은?
-    en: A drunk person drives in an underground residents' car park that is not legally a road. Which is correct?
+    ko: 도로에 해당하지 않는 아파트 지하주차장에서 술에 취한 상태로 자동차등(개인형 이동장치 제외)을 운전한 경우에 대한 설명으로 옳은 것은?
+    en: A drunk person drives a motor vehicle or moped (not a personal mobility device) in a residents' underground car park that is not legally a road. Which is correct?
   options:
     - ko: 주차를 위한 짧은 이동이면 처벌되지 않는다.
       en: It is not punishable if the move was only to park.
@@ -154,8 +154,8 @@
       correct: true
     - ko: 사람을 다치게 한 경우에만 처벌된다.
       en: It is punishable only if someone is injured.
-    - ko: 관리사무소가 고발한 경우에만 처벌된다.
-      en: It is punishable only if a resident complains.
+    - ko: 사유지이므로 형사처벌 없이 과태료가 부과된다.
+      en: It brings an administrative fine, as the land is private.
   explanation:
     ko: 음주운전 금지와 그 처벌 규정은 도로 외의 곳에서 한 운전에도 적용됩니다. 주차하려고 조금만 움직였거나 사고가 없었더라도 처벌 대상입니다.
     en: The ban on drink driving and its criminal penalties also cover places that are not roads. It makes no difference that the move was short or that nobody was hurt.
@@ -207,7 +207,7 @@
   source: [aggravated-act 5-11(1)]
   text:
     ko: 음주의 영향으로 정상적인 운전이 곤란한 상태에서 자동차등을 운전하여 사람을 사망에 이르게 한 경우의 처벌은?
-    en: A driver too drunk to drive properly kills someone. What is the penalty?
+    en: A person too drunk to drive properly drives a motor vehicle or moped and kills someone. What is the penalty?
   options:
     - ko: 무기 또는 3년 이상의 징역
       en: Life imprisonment, or at least 3 years
@@ -250,7 +250,7 @@
     en: Which rule applies to the holder of a licence that requires an alcohol ignition interlock?
   options:
     - ko: 술을 마시지 않았다면 동승자가 대신 호흡을 불어넣어도 된다.
-      en: A passenger may blow into it for them if they have not been drinking.
+      en: A passenger may blow into it instead if the holder is sober.
     - ko: 렌터카는 장치가 없어도 운전할 수 있다.
       en: They may drive a hire vehicle that does not have one.
     - ko: 장치가 없는 차는 술을 마시지 않았어도 운전할 수 없다.
@@ -297,7 +297,7 @@
       en: Police with good grounds to suspect it may carry out a saliva test.
       correct: true
     - ko: 처방받은 향정신성의약품이라도 정상 운전을 못 할 우려가 있으면 운전할 수 없다.
-      en: You may not drive if a prescribed psychotropic drug may impair your driving.
+      en: Driving is banned even when the psychotropic drug that may impair you was prescribed.
       correct: true
   explanation:
     ko: 약물의 영향으로 정상적으로 운전하지 못할 우려가 있으면 처방 여부나 사고 여부와 관계없이 운전이 금지됩니다. 경찰공무원은 상당한 이유가 있으면 타액 간이시약검사 등으로 측정할 수 있고, 이를 거부하면 약물운전과 같은 기준으로 처벌됩니다.
@@ -335,8 +335,8 @@
       correct: true
     - ko: 비상점멸등을 켜고 집까지만 서행하여 운전하도록 허가한다.
       en: Let the driver go slowly home with hazard lights on.
-    - ko: 그 자리에서 자동차등록을 말소하고 번호판을 폐기한다.
-      en: Cancel the vehicle's registration and destroy its plates.
+    - ko: 음주운전을 하지 않겠다는 각서를 받고 계속 운전하게 한다.
+      en: Take a written promise not to reoffend and let the driver go on.
     - ko: 함께 타고 있던 사람의 운전면허를 그 자리에서 정지한다.
       en: Suspend the licences of the passengers on the spot.
   explanation:
@@ -455,14 +455,14 @@
       en: To report a crime or disaster urgently while moving
       correct: true
     - ko: 손으로 잡지 않고 쓸 수 있는 장치를 이용하는 경우
-      en: Through a device that needs no holding by hand
+      en: Through a hands-free device
       correct: true
     - ko: 정체 구간에서 서행하며 문자를 보내는 경우
       en: To send a text while creeping along in a jam
     - ko: 주행 중 전화기를 손에 들고 스피커로 통화하는 경우
       en: On speaker, holding the phone in one hand while moving
   explanation:
-    ko: 운전 중 휴대용 전화는 차가 정지해 있을 때, 긴급자동차를 운전할 때, 긴급한 신고를 할 때, 손으로 잡지 않는 장치를 쓸 때에만 허용됩니다. 서행은 정지가 아니며, 스피커로 통화해도 손에 들고 있으면 위반입니다.
+    ko: 운전 중 휴대용 전화는 차가 정지해 있을 때, 긴급자동차를 운전할 때, 범죄·재해 신고 등 긴급한 필요가 있을 때, 손으로 잡지 않는 장치를 쓸 때에만 허용됩니다. 서행은 정지가 아니며, 스피커로 통화해도 손에 들고 있으면 위반입니다.
     en: A phone may be used only when stopped, in an emergency vehicle, for an urgent need such as reporting a crime, or hands-free. Creeping along is not being stopped, and a phone held in the hand is not hands-free even on speaker.
 
 - id: Q0324
@@ -549,7 +549,7 @@
 
 - id: Q0328
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 46-3, act 151-2]
+  source: [act 46-3, act 151-2, act 150]
   text:
     ko: 난폭운전을 한 사람에 대한 도로교통법상 형사처벌 기준은?
     en: What is the criminal penalty for reckless driving under the Road Traffic Act?
@@ -571,21 +571,21 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 93(1), rule annex 28]
   text:
-    ko: 앞에 끼어든 차에 화가 나 그 차를 앞지른 뒤 고의로 급정지하여 위협하였다. 이러한 보복운전에 대한 설명으로 옳은 것은?
-    en: Angry at being cut up, a driver overtakes the other vehicle and brakes hard on purpose to threaten its driver. Which is correct about such retaliatory driving?
+    ko: 자동차등을 이용한 보복운전(형법상 특수협박)으로 입건되었으나 구속되지는 않았다. 운전면허 행정처분 기준은? (다른 벌점은 없다.)
+    en: A driver with no other penalty points is booked, but not held in custody, for retaliatory driving (using a vehicle to commit aggravated intimidation). What happens to the licence?
   options:
-    - ko: 상대 차와 실제로 충돌하지 않았다면 처벌할 수 없다.
-      en: It cannot be punished unless the vehicles collide.
-    - ko: 한 번의 행위로도 형법상 특수협박 등으로 처벌될 수 있다.
-      en: A single act can be punished as aggravated intimidation.
+    - ko: 벌점 40점으로 면허가 정지된다.
+      en: It is suspended, with 40 penalty points.
+    - ko: 벌점 100점으로 면허가 정지된다.
+      en: It is suspended, with 100 penalty points.
       correct: true
-    - ko: 상대방이 먼저 법규를 위반하였다면 정당한 행위로 인정된다.
-      en: It is justified if the other driver broke the rules first.
-    - ko: 형사처벌을 받더라도 운전면허에는 영향이 없다.
-      en: It may be a crime, but it does not affect the licence.
+    - ko: 벌점 없이 곧바로 면허가 취소된다.
+      en: It is revoked outright, with no penalty points.
+    - ko: 벌점 15점을 받고 면허는 유지된다.
+      en: It stays valid, with 15 penalty points.
   explanation:
-    ko: 차를 이용해 특정인을 위협하거나 해치는 보복운전은 한 번만으로도 형법상 특수협박·특수폭행·특수상해·특수손괴가 될 수 있고, 충돌이 없어도 성립합니다. 입건되면 벌점 100점으로 면허가 정지되고, 구속되면 취소됩니다.
-    en: Using a vehicle to threaten or harm someone can be aggravated intimidation, assault, injury or damage under the Criminal Act, even once and without contact. Being booked for it brings 100 points and suspension, and being held in custody brings revocation.
+    ko: 자동차등을 이용하여 특수상해·특수폭행·특수협박·특수손괴를 하는 보복운전으로 입건되면 벌점 100점을 받아 면허가 정지되고, 구속되면 취소됩니다. 벌점 40점은 난폭운전이나 공동 위험행위로 입건된 때의 기준입니다.
+    en: Retaliatory driving is using a vehicle to commit aggravated injury, assault, intimidation or damage. Being booked for it brings 100 points and suspension, and being held in custody brings revocation. Forty points is for being booked for reckless driving or dangerous driving in a group.
   recheck: true
 
 - id: Q0330
@@ -596,7 +596,7 @@
     en: Which two statements about dangerous driving in a group are correct?
   options:
     - ko: 2명 이상이 2대 이상으로 정당한 사유 없이 줄지어 다니며 위험을 일으키는 행위이다.
-      en: It means two or more people causing danger by driving in formation without good reason.
+      en: It means two or more people in two or more vehicles causing danger by driving in formation without good reason.
       correct: true
     - ko: 앞뒤로 줄지어 가는 경우만 해당하고 좌우로 줄지어 가는 경우는 제외된다.
       en: It covers driving one behind another, but not driving side by side.
@@ -718,13 +718,13 @@
     ko: 도로를 달리는 차에서 담배꽁초나 빈 병을 밖으로 던지는 행위에 대한 설명으로 옳은 것은?
     en: Which is correct about throwing a cigarette end or an empty bottle from a moving vehicle?
   options:
-    - ko: 운전자가 던진 경우에만 범칙금 대상이다.
-      en: There is an on-the-spot fine only if the driver throws it.
+    - ko: 동승자가 던져도 범칙금은 운전자에게 부과된다.
+      en: If a passenger throws it, the on-the-spot fine goes to the driver.
     - ko: 운전자든 동승자든 던진 사람은 범칙금 대상이다.
       en: Whoever throws it, driver or passenger, faces an on-the-spot fine.
       correct: true
-    - ko: 사람이나 다른 차에 맞은 경우에만 범칙금 대상이다.
-      en: There is an on-the-spot fine only if it hits a person or vehicle.
+    - ko: 사람이나 다른 차에 맞지 않았다면 위반이 아니다.
+      en: It is no offence as long as it does not hit a person or vehicle.
     - ko: 고속도로에서 던진 경우에만 범칙금 대상이다.
       en: There is an on-the-spot fine only if it is thrown on an expressway.
   explanation:
@@ -842,13 +842,13 @@
   options:
     - ko: 교통사고로 이어진 경우에 한하여 가중처벌된다.
       en: The heavier penalty applies only if it leads to a traffic accident.
-    - ko: 승객의 승하차를 위해 잠시 정차한 버스의 운전자를 폭행해도 가중처벌된다.
-      en: The heavier penalty also applies when a bus has paused for passengers.
+    - ko: 승객의 승하차를 위해 정차한 시내버스의 운전자를 폭행해도 가중처벌된다.
+      en: The heavier penalty also applies when a city bus has paused for passengers.
       correct: true
     - ko: 자가용 자동차의 운전자를 폭행하면 가중처벌되지 않는다.
       en: The heavier penalty does not protect drivers of private cars.
     - ko: 폭행 없이 협박만 한 경우에는 가중처벌되지 않는다.
       en: The heavier penalty does not apply to threats without violence.
   explanation:
-    ko: 운행 중인 자동차의 운전자를 폭행하거나 협박하면 사고가 없어도 5년 이하의 징역 또는 2천만 원 이하의 벌금에 처합니다. 자가용 운전자도 보호 대상이며, 버스나 택시가 승하차를 위해 일시 정차한 때도 운행 중으로 봅니다.
-    en: Assaulting or threatening the driver of a vehicle in operation carries up to 5 years in prison or a fine of up to 20 million won, even with no accident. Private drivers are covered, and a bus or taxi paused for passengers counts as in operation.
+    ko: 운행 중인 자동차의 운전자를 폭행하거나 협박하면 사고가 없어도 5년 이하의 징역 또는 2천만 원 이하의 벌금에 처합니다. 자가용 운전자도 보호 대상이며, 시내버스나 택시 같은 여객운송사업용 자동차가 승하차를 위해 일시 정차한 때도 운행 중으로 봅니다.
+    en: Assaulting or threatening the driver of a vehicle in operation carries up to 5 years in prison or a fine of up to 20 million won, even with no accident. Private drivers are covered, and a bus or taxi in passenger service counts as in operation while paused for passengers.

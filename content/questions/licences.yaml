@@ -122,7 +122,7 @@
 
 - id: Q0607
   classes: [C2, C1]
-  source: [act 81]
+  source: [act 81, rule 55]
   text:
     ko: 연습운전면허의 효력은 그 면허를 받은 날부터 얼마 동안인가? (그사이 정식 면허를 받지 않았다.)
     en: How long is a learner permit valid from the day it is issued, if no full licence is obtained meanwhile?
@@ -206,17 +206,17 @@
   source: [act 87(1)]
   text:
     ko: 올해 30세에 처음 운전면허시험에 합격한 사람(두 눈 모두 정상)의 첫 운전면허증 갱신기간은?
-    en: A 30-year-old with normal sight in both eyes passes the driving test for the first time this year. When is the first renewal period?
+    en: A 30-year-old with normal sight in both eyes passes the driving test for the first time this year. When is the first renewal period? (Anniversaries run from the day of passing.)
   options:
     - ko: 합격일부터 10년이 되는 해의 생일 전후 각각 6개월 이내
-      en: Six months either side of the birthday in the tenth year after passing
+      en: Six months either side of the birthday in the year of the tenth anniversary
       correct: true
     - ko: 합격일부터 10년이 되는 해의 1월 1일부터 12월 31일까지
-      en: From 1 January to 31 December of the tenth year after passing
+      en: From 1 January to 31 December in the year of the tenth anniversary
     - ko: 합격일부터 7년이 되는 해의 생일 전후 각각 6개월 이내
-      en: Six months either side of the birthday in the seventh year after passing
+      en: Six months either side of the birthday in the year of the seventh anniversary
     - ko: 합격일부터 10년이 되는 날의 다음 날부터 3개월 이내
-      en: Within three months after the tenth anniversary of passing
+      en: Within three months after the tenth anniversary
   explanation:
     ko: 첫 갱신기간은 합격일부터 10년이 되는 날이 속하는 해의 생일 전후 각각 6개월 이내입니다. 그 해의 1월 1일부터 12월 31일까지라는 기준은 2026년 전에 면허증을 받은 사람에게만 경과조치로 남아 있습니다.
     en: The first renewal falls within six months either side of the birthday in the year that contains the tenth anniversary of passing. The calendar-year period survives only as a transitional option for licences issued before 2026.
@@ -244,7 +244,7 @@
 
 - id: Q0613
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 87(2)]
+  source: [act 87(2), act 87(1)]
   text:
     ko: 제2종 운전면허만 가진 사람이 정기 적성검사를 받아야 하는 것은 갱신기간에 몇 세 이상인 경우인가?
     en: From what age, during the renewal period, must someone who holds only a class 2 licence take the periodic aptitude test?
@@ -345,7 +345,7 @@
 
 - id: Q0618
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 94(1)]
+  source: [act 94(1), act 94(3)]
   text:
     ko: 운전면허 취소·정지처분에 이의가 있는 사람은 처분을 받은 날부터 며칠 이내에 시·도경찰청장에게 이의를 신청할 수 있는가?
     en: Within how many days of a licence revocation or suspension may you lodge an objection with the provincial police chief?
@@ -365,7 +365,7 @@
 
 - id: Q0619
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 43, rule annex 28]
+  source: [act 43, act 152, rule annex 28]
   text:
     ko: 운전면허 정지기간 중에 자동차등을 운전한 경우에 대한 설명으로 옳은 것은?
     en: What happens if you drive while your licence is suspended?
@@ -386,7 +386,7 @@
 
 - id: Q0620
   classes: [C2, C1, LARGE_SPECIAL]
-  source: [act 43, act 152]
+  source: [act 43, act 152, act 154]
   text:
     ko: 운전면허를 받지 않고 도로에서 승용자동차를 운전한 사람에 대한 처벌 기준은?
     en: What is the penalty for driving a car on the road without ever having obtained a licence?
@@ -467,23 +467,23 @@
 
 - id: Q0624
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 73(2), act 82(3)]
+  source: [act 73, act 82(3)]
   text:
-    ko: 음주운전으로 면허가 취소된 사람이 결격기간이 끝난 뒤 면허를 다시 받으려면 받아야 하는 교육은?
-    en: A licence was revoked for drink driving and the disqualification has ended. Which course must the person have taken to be licensed again?
+    ko: 특별교통안전 의무교육을 받아야 하는 사람은? (제시된 것 외의 위반이나 사고는 없다.)
+    en: Who must take the compulsory special traffic safety course? None has any other offence or accident on record.
   options:
-    - ko: 특별교통안전 권장교육
-      en: The optional special traffic safety course
-    - ko: 특별교통안전 의무교육
-      en: The compulsory special traffic safety course
+    - ko: 65세가 되어 운전면허증을 갱신하려는 사람
+      en: A driver who has turned 65 and is about to renew the licence
+    - ko: 음주운전으로 취소된 면허를 다시 받으려는 사람
+      en: A person seeking a new licence after revocation for drink driving
       correct: true
-    - ko: 긴급자동차 교통안전교육
-      en: The emergency vehicle safety course
-    - ko: 벌점감경교육
-      en: The penalty point reduction course
+    - ko: 신호 위반을 두 번 하여 처분벌점이 30점이 된 사람
+      en: A driver who has 30 outstanding points after running two red lights
+    - ko: 처음으로 운전면허시험에 응시하려는 사람
+      en: A person about to take the driving test for the first time
   explanation:
-    ko: 취소처분을 받은 사람은 결격기간이 끝나도 특별교통안전 의무교육을 받지 않으면 면허를 받을 수 없습니다. 권장교육은 신청하여 받는 교육으로, 의무교육을 대신하지 못합니다.
-    en: Even after the disqualification ends, no licence is issued until the compulsory special traffic safety course is done. The optional course is taken by choice and does not replace it.
+    ko: 음주운전으로 면허가 취소된 사람은 결격기간이 끝나도 특별교통안전 의무교육을 받지 않으면 면허를 받을 수 없습니다. 65세 이상인 사람과 벌점이 쌓여 정지될 가능성이 있는 사람은 신청하여 권장교육을 받을 수 있고, 처음 응시하는 사람이 받는 것은 일반 교통안전교육입니다.
+    en: After revocation for drink driving, no licence is issued until this course is done, even once the disqualification has ended. Drivers aged 65 or over and those nearing suspension may apply for the optional course. First-time candidates take the ordinary safety education.
 
 - id: Q0625
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -542,7 +542,7 @@
     - ko: 해마다 1월 1일이 되면 0점으로 돌아간다.
       en: They go back to zero on 1 January each year.
     - ko: 벌점감경교육을 마치고 확인증을 내면 20점이 줄어든다.
-      en: Completing the point reduction course takes off 20 points.
+      en: Taking the point reduction course and filing its certificate takes off 20.
       correct: true
   explanation:
     ko: 처분벌점이 40점 미만이면 마지막 위반일이나 사고일부터 무위반·무사고로 1년이 지날 때 소멸하고, 벌점감경교육을 마치면 20점이 감경됩니다. 범칙금을 내거나 해가 바뀐다고 벌점이 없어지지는 않습니다.
@@ -614,7 +614,7 @@
 
 - id: Q0631
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 164(1), act 164(2)]
+  source: [act 164(1), act 164(2), act 165(1)]
   text:
     ko: 범칙금 납부통고서를 받은 경우의 납부에 대한 설명으로 옳은 것 2가지는? (부득이한 사유는 없다.)
     en: You receive an on-the-spot fine notice and nothing prevents you from paying. Which two statements are correct?
@@ -684,10 +684,10 @@
     - ko: 빌려준 사람과 빌린 사람 모두 형사처벌 대상이다.
       en: Both of you commit a crime.
       correct: true
-    - ko: 빌린 사람만 형사처벌 대상이다.
-      en: Only your friend commits a crime.
-    - ko: 돈을 받은 경우에만 형사처벌 대상이다.
-      en: It is a crime only if you are paid.
+    - ko: 빌린 사람은 형사처벌, 빌려준 사람은 과태료 대상이다.
+      en: Your friend commits a crime, and you get an administrative fine.
+    - ko: 돈을 받지 않고 빌려주면 형사처벌 대상이 아니다.
+      en: It is not a crime if you lend it free of charge.
     - ko: 친구가 사고를 내야만 형사처벌 대상이다.
       en: It is a crime only if your friend has an accident.
   explanation:
@@ -702,7 +702,7 @@
     en: Which statement about a temporary driving certificate is correct?
   options:
     - ko: 학과시험 합격자의 도로 연습용이다.
-      en: It is for learners practising on the road.
+      en: It is for practising on the road after the written test.
     - ko: 유효기간 중에는 운전면허증과 같은 효력이 있다.
       en: While valid, it has the same force as a licence.
       correct: true

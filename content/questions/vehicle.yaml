@@ -124,21 +124,21 @@
   classes: [C2, C1, LARGE_SPECIAL]
   source: [vehicle-act 43(1)]
   text:
-    ko: 보험회사가 전손 처리한 자동차를 고쳐서 다시 운행하려고 할 때 받아야 하는 검사는?
-    en: A car written off by an insurer has been mended and is to go back on the road. Which inspection does it need?
+    ko: 자동차검사의 종류와 그 검사를 받는 경우가 바르게 연결된 것은?
+    en: Which vehicle inspection is correctly matched with the occasion for it?
   options:
-    - ko: 수리검사
-      en: A repair inspection
+    - ko: "수리검사: 전손 처리된 차를 고쳐 운행하려는 경우"
+      en: "Repair inspection: before a mended write-off is driven again"
       correct: true
-    - ko: 신규검사
-      en: A new-vehicle inspection
-    - ko: 튜닝검사
-      en: A modification inspection
-    - ko: 정기검사
-      en: A periodic inspection
+    - ko: "신규검사: 중고 자동차를 사서 이전등록을 하려는 경우"
+      en: "New-vehicle inspection: when a used car is transferred to a new owner"
+    - ko: "튜닝검사: 소모품을 같은 규격의 부품으로 바꾼 경우"
+      en: "Modification inspection: after a worn part is replaced like for like"
+    - ko: "임시검사: 신규등록 후 일정 기간이 지날 때마다"
+      en: "Special inspection: at set intervals after first registration"
   explanation:
-    ko: 전손 처리 자동차를 수리한 뒤 운행하려면 수리검사를 받아야 합니다. 신규검사는 신규등록을 할 때, 튜닝검사는 튜닝을 한 때, 정기검사는 등록 후 일정 기간마다 받는 검사입니다.
-    en: A written-off vehicle needs a repair inspection before it is driven again. The new-vehicle inspection is for new registration, the modification inspection follows a modification, and the periodic one recurs at set intervals.
+    ko: 전손 처리 자동차를 수리한 뒤 운행하려면 수리검사를 받아야 합니다. 신규검사는 신규등록을 할 때, 튜닝검사는 승인받은 튜닝을 한 때 받습니다. 일정 기간마다 받는 것은 정기검사이고, 임시검사는 명령이나 소유자의 신청에 따라 비정기적으로 받습니다.
+    en: A written-off vehicle needs a repair inspection before it is driven again. The new-vehicle inspection is for new registration, and the modification inspection follows an approved modification. The one at set intervals is the periodic inspection, while a special inspection is held by order or at the owner's request.
 
 - id: Q0808
   classes: [C2, C1, LARGE_SPECIAL]
@@ -453,7 +453,7 @@
   options:
     - ko: 타이어의 공기압
       en: Tyre pressure
-    - ko: 엔진오일의 양과 색
+    - ko: 엔진오일의 양
       en: Engine oil level
     - ko: 구동 벨트의 장력
       en: Drive belt tension
@@ -498,11 +498,11 @@
     - ko: 엔진오일이 연소실에 들어가 타고 있다.
       en: Engine oil is burning in the cylinders.
       correct: true
-    - ko: 브레이크액이 부족하다.
-      en: The brake fluid is low.
+    - ko: 냉각수가 연소실에 새어 들어가고 있다.
+      en: Coolant is leaking into the cylinders.
   explanation:
-    ko: 푸른빛 연기는 엔진오일이 연료와 함께 타고 있다는 신호이므로 오일 양을 확인하고 정비를 받아야 합니다. 불완전 연소는 검은 연기를 내고, 수분은 시동 직후 잠깐 흰 김으로 보입니다.
-    en: Bluish smoke is a sign of burning oil, so check the level and have the engine examined. Poor combustion makes black smoke, and moisture shows as white vapour for a short time after starting.
+    ko: 푸른빛 연기는 엔진오일이 연료와 함께 타고 있다는 신호이므로 오일 양을 확인하고 정비를 받아야 합니다. 불완전 연소는 검은 연기를 내고, 배기관의 수분이나 새어 든 냉각수는 흰 김으로 보입니다.
+    en: Bluish smoke is a sign of burning oil, so check the level and have the engine examined. Poor combustion makes black smoke, while moisture in the pipe or leaking coolant shows as white vapour.
 
 - id: Q0826
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -511,18 +511,18 @@
     ko: 방향지시등을 켰더니 한쪽만 평소보다 훨씬 빠르게 깜빡인다. 가장 가능성이 큰 원인은?
     en: The direction indicator on one side flashes much faster than usual. What is the most likely cause?
   options:
-    - ko: 배터리가 완전히 충전되었다.
-      en: The battery is fully charged.
+    - ko: 배터리의 전압이 낮아졌다.
+      en: The battery voltage is low.
     - ko: 그쪽 방향지시등의 전구 하나가 끊어졌다.
       en: A bulb on that side has failed.
       correct: true
-    - ko: 그쪽 타이어의 공기압이 많이 낮아졌다.
-      en: A tyre on that side is low on air.
+    - ko: 발전기가 배터리를 지나치게 충전하고 있다.
+      en: The alternator is overcharging.
     - ko: 양쪽 방향지시등의 공용 퓨즈가 끊어졌다.
       en: The fuse for both indicators has blown.
   explanation:
-    ko: 한쪽만 빠르게 깜빡이면 대개 그쪽 전구 하나가 끊어진 것이므로 앞뒤를 확인하여 교체합니다. 공용 퓨즈가 끊어지면 빨라지는 것이 아니라 양쪽 모두 켜지지 않습니다.
-    en: Fast flashing on one side usually means one of its bulbs has failed, so check front and rear. A blown shared fuse would stop both sides from working at all.
+    ko: 한쪽만 빠르게 깜빡이면 대개 그쪽 전구 하나가 끊어진 것이므로 앞뒤를 확인하여 교체합니다. 배터리나 발전기의 이상은 한쪽에만 나타나지 않고, 공용 퓨즈가 끊어지면 양쪽 모두 켜지지 않습니다.
+    en: Fast flashing on one side usually means one of its bulbs has failed, so check front and rear. A battery or alternator fault would not affect just one side, and a blown shared fuse would stop both from working.
 
 - id: Q0827
   classes: [C2, C1, LARGE_SPECIAL]
@@ -572,8 +572,8 @@
     ko: LPG 자동차에서 가스 냄새가 나 누출이 의심된다. 알맞은 조치는?
     en: You smell gas in an LPG car and suspect a leak. What should you do?
   options:
-    - ko: 라이터를 켜서 새는 곳을 찾아본다.
-      en: Use a lighter to find where the gas is escaping.
+    - ko: 창문을 조금 열고 다니다가 다음 충전 때 점검받는다.
+      en: Drive with a window open and have it checked at the next refill.
     - ko: 트인 곳에 세워 시동을 끄고 환기한다.
       en: Stop in the open, switch off and air the car.
       correct: true
