@@ -7,7 +7,7 @@
   options:
     - ko: 배기량 150시시인 이륜자동차
       en: A 150 cc motorcycle
-    - ko: 페달을 밟을 때만 전동기가 돕는 법정 전기자전거
+    - ko: 법정 요건을 갖춘 페달 보조 방식의 전기자전거
       en: A legal electric bicycle whose motor only assists pedalling
     - ko: 배기량 125시시인 이륜자동차
       en: A 125 cc motorcycle
@@ -127,19 +127,19 @@
     ko: 이륜자동차 승차용 안전모의 기준으로 옳은 것 2가지는?
     en: Which two standards must a motorcycle helmet meet?
   options:
-    - ko: 바깥 소리를 완전히 차단할 것
-      en: It shuts out all outside sound.
+    - ko: 턱까지 얼굴 전체를 덮는 형태일 것
+      en: It is a full-face type that covers the chin.
     - ko: 무게가 2킬로그램 이하일 것
       en: It weighs no more than 2 kg.
       correct: true
     - ko: 뒷부분에 야간 운행용 반사체가 붙어 있을 것
       en: It has a reflector on the back for night riding.
       correct: true
-    - ko: 충격을 받으면 쉽게 벗겨지는 구조일 것
-      en: It comes off easily on impact.
+    - ko: 겉면이 흰색이나 노란색 등 밝은색일 것
+      en: Its shell is a bright colour, such as white or yellow.
   explanation:
-    ko: 승차용 안전모는 2킬로그램 이하이고 뒷부분에 반사체가 있어야 합니다. 또한 청력에 현저한 장애를 주지 않아야 하고, 충격으로 쉽게 벗겨지지 않게 고정할 수 있어야 합니다.
-    en: A motorcycle helmet must weigh 2 kg or less and have a reflector on the back. It must not seriously impair hearing, and must fasten so that it does not come off easily on impact.
+    ko: 승차용 안전모는 2킬로그램 이하이고 뒷부분에 반사체가 있어야 합니다. 또한 청력에 현저한 장애를 주지 않아야 하고, 충격으로 쉽게 벗겨지지 않게 고정할 수 있어야 합니다. 얼굴 전체를 덮는 형태나 색깔은 기준에 들어 있지 않습니다.
+    en: A motorcycle helmet must weigh 2 kg or less and have a reflector on the back. It must not seriously impair hearing, and must fasten so that it does not come off easily on impact. The standards do not require a full-face type or any colour.
 
 - id: Q0908
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -175,7 +175,7 @@
     - ko: 전동기만으로 움직이는 자전거에는 3명까지 탈 수 있다.
       en: A bicycle that runs on its motor alone may carry three.
     - ko: 전동킥보드에는 운전자 1명만 탈 수 있다.
-      en: An electric scooter may carry the rider alone.
+      en: An electric scooter may carry only the rider.
       correct: true
   explanation:
     ko: 전동킥보드와 전동이륜평행차의 승차정원은 1명이고, 전동기의 동력만으로 움직일 수 있는 자전거는 2명입니다. 동승자가 어린이이거나 안전모를 써도 정원은 늘지 않습니다.
@@ -244,7 +244,7 @@
 
 - id: Q0913
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 13-2(4)]
+  source: [act 13-2(4), act 2, act 11(6)]
   text:
     ko: 통행을 허용하는 표지가 없고 차도에도 장애가 없을 때, 보도로 타고 갈 수 있는 사람은?
     en: No sign allows riding on the pavement, and the carriageway is clear. Who may ride on the pavement all the same?
@@ -304,24 +304,24 @@
 
 - id: Q0916
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 15-2(2), act 15-2(3), rule annex 2]
+  source: [act 50(4), act 50(7), act 50(8), rule 33-2]
   text:
-    ko: 자전거횡단도에 관한 설명으로 옳은 것 2가지는?
-    en: Which two statements about cycle crossings are correct?
+    ko: 자전거 운전자의 준수사항으로 옳은 것 2가지는?
+    en: Which two rules apply to cyclists?
   options:
-    - ko: 자전거와 개인형 이동장치는 탄 채로 건널 수 있다.
-      en: Bicycles and personal mobility devices may be ridden across.
+    - ko: 자전거도로에서는 성인도 안전모를 착용해야 한다.
+      en: Adults too must wear a helmet on a cycle path.
       correct: true
-    - ko: 자전거가 건너고 있으면 차는 그 앞에서 일시정지해야 한다.
-      en: Drivers must come to a full stop for a cyclist who is crossing.
+    - ko: 약물의 영향으로 정상 운전이 어려울 수 있으면 운전해서는 안 된다.
+      en: You must not ride when drugs may prevent you from riding properly.
       correct: true
-    - ko: 자전거횡단신호등이 없으면 차량 신호등에 따라 건넌다.
-      en: With no cycle crossing light, riders follow the vehicle lights.
-    - ko: 배기량 50시시 원동기장치자전거도 타고 건널 수 있다.
-      en: A 50 cc moped may also be ridden across.
+    - ko: 뒤에 태운 사람이 성인이면 안전모를 쓰게 하지 않아도 된다.
+      en: You need not make a passenger wear a helmet if they are an adult.
+    - ko: 보행자를 다치게 할 금속 모서리가 드러나 있어도 서행하면 운전할 수 있다.
+      en: A bicycle with dangerous bare metal edges may be ridden if you go slowly.
   explanation:
-    ko: 자전거횡단도는 자전거와 개인형 이동장치가 타고 건너는 곳이며, 이들이 건너고 있으면 차는 그 앞에서 일시정지해야 합니다. 일반 원동기장치자전거는 이용 대상이 아니고, 자전거횡단신호등이 없으면 보행 신호등을 따릅니다.
-    en: A cycle crossing is for riding bicycles and personal mobility devices across, and drivers must stop for them. Ordinary mopeds may not use it, and where it has no light of its own, riders follow the pedestrian light.
+    ko: 자전거도로와 도로법상 도로에서는 나이와 관계없이 운전자가 안전모를 쓰고 동승자에게도 쓰게 해야 합니다. 약물 등으로 정상적으로 운전하지 못할 우려가 있을 때에는 운전할 수 없습니다. 보행자에게 위험한 금속 모서리는 둥글게 가공하거나 덮어야 합니다.
+    en: On cycle paths and public roads, cyclists of any age must wear a helmet and make a passenger wear one. You must not ride when drugs or anything else may prevent proper riding. Metal edges that could hurt a pedestrian must be rounded or covered.
 
 - id: Q0917
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -337,7 +337,7 @@
     - ko: 좌회전 차로에서 기다렸다가 자동차의 뒤를 따라 돈다.
       en: Wait in the left-turn lane and follow the cars round.
     - ko: 우측 가장자리로 서행하며 교차로의 가장자리를 이용한다.
-      en: Keep slowly to the right and go round the edge of the intersection.
+      en: Keep right and go slowly round the edge of the intersection.
       correct: true
   explanation:
     ko: 자전거와 개인형 이동장치는 미리 우측 가장자리로 붙어 서행하면서 교차로의 가장자리 부분을 이용해 좌회전합니다. 중앙선을 따라 중심 안쪽으로 도는 것은 자동차와 일반 원동기장치자전거의 방법입니다.
@@ -347,8 +347,8 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 21(2)]
   text:
-    ko: 자전거 운전자가 정지해 있는 차를 앞지르는 방법에 관한 설명으로 옳은 것은?
-    en: Which is true of a cyclist passing a vehicle that has pulled up?
+    ko: 자전거 운전자가 승객을 내려 주려고 정차한 차를 앞지르는 방법에 관한 설명으로 옳은 것은?
+    en: Which is true of a cyclist passing a vehicle that has pulled up to set down a passenger?
   options:
     - ko: 우측으로 지날 때에는 차에서 내리는 사람보다 자전거가 우선한다.
       en: The cyclist has priority over people getting out when passing on the right-hand side.
@@ -357,17 +357,17 @@
       correct: true
     - ko: 자동차와 마찬가지로 좌측으로만 앞지를 수 있다.
       en: The cyclist may pass on the left only, just like a car.
-    - ko: 우측 공간이 좁으면 보도로 올라가 타고 지날 수 있다.
-      en: The cyclist may ride up onto the pavement if the gap on the right is narrow.
+    - ko: 벨을 울리면 속도를 줄이지 않고 우측으로 지날 수 있다.
+      en: The cyclist may pass on the right at full speed after ringing the bell.
   explanation:
     ko: 자전거와 개인형 이동장치는 서행하거나 정지한 차의 우측으로 앞지를 수 있습니다. 이때 타고 내리는 사람의 안전에 유의하여 서행하고 필요하면 일시정지해야 합니다. 좌측 앞지르기 원칙에 대한 예외입니다.
     en: Bicycles and personal mobility devices may pass a slow or stopped vehicle on its right, as an exception to overtaking on the left. The rider must go slowly, and stop if need be, for people getting in or out.
 
 - id: Q0919
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 13-2(5)]
+  source: [act 13-2(5), act 13-2(2)]
   text:
-    ko: 안전표지로 허용되지 않은 차도에서 자전거 여러 대가 함께 갈 때 옳은 방법은?
+    ko: 자전거 여러 대가 함께 차도를 통행하는 방법으로 옳은 것은? (별도의 안전표지는 없다)
     en: Several cyclists are riding together on a carriageway where no sign makes an exception. How must they ride?
   options:
     - ko: 마주 오는 차가 보이게 좌측에서 한 줄로 간다.
@@ -415,13 +415,13 @@
       correct: true
     - ko: 자녀가 안전모를 썼다면 위반이 아니다.
       en: There is no offence if the child wears a helmet.
-    - ko: 보호자가 옆에서 따라갔다면 위반이 아니다.
-      en: There is no offence if the parent goes alongside the child.
+    - ko: 보호자에게 과태료 3만 원이 부과된다.
+      en: The parent is liable to an administrative fine of 30,000 won.
     - ko: 자전거도로에서 타게 했다면 위반이 아니다.
       en: There is no offence if the child keeps to a cycle path.
   explanation:
-    ko: 보호자는 13세 미만 어린이가 도로에서 개인형 이동장치를 운전하게 해서는 안 되며, 어기면 과태료 10만 원이 부과됩니다. 안전모 착용, 보호자 동행, 자전거도로 이용은 예외가 아닙니다.
-    en: A guardian must not let a child under 13 ride a personal mobility device on the road, and faces a 100,000 won administrative fine for doing so. A helmet, supervision or a cycle path makes no exception.
+    ko: 보호자는 13세 미만 어린이가 도로에서 개인형 이동장치를 운전하게 해서는 안 되며, 어기면 과태료 10만 원이 부과됩니다. 안전모 착용이나 자전거도로 이용은 예외가 아닙니다.
+    en: A guardian must not let a child under 13 ride a personal mobility device on the road, and faces a 100,000 won administrative fine for doing so. A helmet or a cycle path makes no exception.
 
 - id: Q0922
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -446,23 +446,23 @@
 
 - id: Q0923
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 63, act 154]
+  source: [act 43, act 154, act 152, decree annex 8]
   text:
-    ko: 긴급자동차가 아닌 이륜자동차와 원동기장치자전거의 통행에 관한 설명으로 옳은 것은?
-    en: Which is true of motorcycles and mopeds that are not emergency vehicles?
+    ko: 운전면허를 받은 적이 없는 사람이 도로에서 배기량 110시시 원동기장치자전거를 운전하였다. 처벌로 옳은 것은?
+    en: Someone who has never held a licence rides a 110 cc moped on the road. What is the penalty?
   options:
-    - ko: 배기량이 125시시를 넘으면 두 도로 모두 통행할 수 있다.
-      en: They may use expressways and motor-vehicle-only roads if over 125 cc.
-    - ko: 고속도로는 안 되지만 자동차전용도로는 통행할 수 있다.
-      en: They may use motor-vehicle-only roads, but not expressways.
-    - ko: 가장 오른쪽 차로로는 두 도로 모두 통행할 수 있다.
-      en: They may use the far right lane of expressways and motor-vehicle-only roads.
-    - ko: 고속도로와 자동차전용도로 모두 통행할 수 없다.
-      en: They may use neither expressways nor motor-vehicle-only roads.
+    - ko: 범칙금 10만 원
+      en: An on-the-spot fine of 100,000 won
+    - ko: 20만 원 이하의 과태료
+      en: An administrative fine of up to 200,000 won
+    - ko: 1년 이하의 징역이나 300만 원 이하의 벌금
+      en: Up to 1 year in prison or a fine of up to 3 million won
+    - ko: 30만 원 이하의 벌금이나 구류
+      en: A criminal fine of up to 300,000 won, or detention
       correct: true
   explanation:
-    ko: 이륜차는 긴급자동차가 아니면 배기량이나 차로에 관계없이 고속도로와 자동차전용도로를 통행하거나 횡단할 수 없습니다. 어기면 30만 원 이하의 벌금이나 구류에 처합니다.
-    en: Unless it is an emergency vehicle, a two-wheeler may not use or cross an expressway or a motor-vehicle-only road, whatever its engine size or lane. The penalty is a criminal fine of up to 300,000 won or short detention.
+    ko: 원동기장치자전거를 무면허로 운전하면 30만 원 이하의 벌금이나 구류에 처합니다. 범칙금 10만 원은 개인형 이동장치의 무면허 운전에, 1년 이하의 징역이나 300만 원 이하의 벌금은 자동차의 무면허 운전에 적용됩니다.
+    en: Riding a moped unlicensed carries a criminal fine of up to 300,000 won or detention. The 100,000 won on-the-spot fine is for personal mobility devices, and up to 1 year or 3 million won is for motor vehicles.
 
 - id: Q0924
   classes: [MOPED]
@@ -482,7 +482,7 @@
       correct: true
   explanation:
     ko: 이륜자동차와 원동기장치자전거는 '오른쪽 차로'로 다녀야 하며, 편도 4차로에서는 3차로와 4차로가 이에 해당합니다. 가장 오른쪽 차로로만 다녀야 하는 것은 자전거와 개인형 이동장치입니다.
-    en: Motorcycles and mopeds belong in the right-hand group of lanes, which on a four-lane road is lanes 3 and 4. It is bicycles and personal mobility devices that are confined to the far right lane.
+    en: Motorcycles and mopeds belong in the right-hand group of lanes, which with four lanes each way is lanes 3 and 4. It is bicycles and personal mobility devices that are confined to the far right lane.
 
 - id: Q0925
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -512,7 +512,7 @@
     en: What does the law require when you drive or ride past a cyclist going the same way?
   options:
     - ko: 충돌을 피할 수 있는 거리를 확보한다.
-      en: Watch the cyclist and leave enough room to avoid a collision.
+      en: Leave enough room to avoid a collision.
       correct: true
     - ko: 자전거가 보도로 올라가도록 유도한 후 지나간다.
       en: Wave the cyclist onto the pavement, then pass.
@@ -526,23 +526,23 @@
 
 - id: Q0927
   classes: [MOPED]
-  source: [decree 22]
+  source: [act 50(3), act 160(3), decree annex 6, decree annex 8]
   text:
-    ko: 이륜자동차에 화물을 실을 때 지상으로부터의 높이 한도는?
-    en: How high above the ground may a load on a motorcycle reach?
+    ko: 배기량 110시시 원동기장치자전거의 운전자가 안전모를 쓰지 않은 모습이 단속 장비에 찍혔으나 운전자를 확인할 수 없다. 차의 사용자에게 부과되는 과태료는?
+    en: A camera records someone riding a 110 cc moped without a helmet, but the rider cannot be identified. What administrative fine does the keeper of the moped receive?
   options:
-    - ko: 1.2미터
-      en: 1.2 metres
-    - ko: 1.5미터
-      en: 1.5 metres
-    - ko: 2미터
-      en: 2 metres
+    - ko: 1만 원
+      en: 10,000 won
+    - ko: 2만 원
+      en: 20,000 won
+    - ko: 3만 원
+      en: 30,000 won
       correct: true
-    - ko: 2.5미터
-      en: 2.5 metres
+    - ko: 5만 원
+      en: 50,000 won
   explanation:
-    ko: 이륜자동차의 적재 높이는 지상으로부터 2미터까지이고, 길이는 승차장치나 적재장치의 길이에 30센티미터를 더한 것까지입니다. 2.5미터는 소형 3륜자동차의 기준입니다.
-    en: A motorcycle's load may reach 2 metres above the ground, and be up to 30 cm longer than its seat or carrier. The 2.5 metre limit is for small three-wheelers.
+    ko: 안전모 미착용이 영상으로 입증되었으나 운전자에게 범칙금을 부과할 수 없으면 차의 사용자나 고용주에게 과태료 3만 원이 부과됩니다. 2만 원은 운전자 본인에게 부과하는 범칙금입니다.
+    en: When pictures prove that no helmet was worn but the rider cannot be fined, the keeper or employer receives an administrative fine of 30,000 won. The 20,000 won figure is the on-the-spot fine for the rider in person.
 
 - id: Q0928
   classes: [MOPED]

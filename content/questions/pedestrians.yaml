@@ -1,102 +1,102 @@
 - id: Q0101
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 27(1)]
+  source: [act 27(1), decree annex 8, decree annex 10]
   text:
-    ko: 신호기가 없는 횡단보도 앞 보도에서 보행자가 막 길을 건너려 하고 있다. 운전자의 행동으로 옳은 것은?
-    en: A pedestrian on the pavement is just about to use a crossing that has no lights. What must you do?
+    ko: 보호구역이 아닌 도로에서 횡단보도를 건너는 보행자의 횡단을 방해하였다. 범칙금이 옳게 짝지어진 것은? (개인형 이동장치는 제외)
+    en: Outside any protection zone, what are the on-the-spot fines for obstructing a pedestrian on a crossing? (Leave aside personal mobility devices.)
   options:
-    - ko: 보행자와 먼 쪽으로 붙어 간격을 두고 통과한다.
-      en: Move away from the kerb and pass with room to spare.
-    - ko: 횡단보도 앞 정지선에서 일시정지한다.
-      en: Come to a full stop at the stop line before the crossing.
+    - ko: 승용자동차 4만 원, 원동기장치자전거 3만 원
+      en: Car 40,000 won, moped 30,000 won
+    - ko: 승용자동차 6만 원, 원동기장치자전거 4만 원
+      en: Car 60,000 won, moped 40,000 won
       correct: true
-    - ko: 경음기로 차가 오는 것을 알린 뒤 통과한다.
-      en: Sound the horn as a warning, then drive through.
-    - ko: 보행자가 차도에 내려서기 전이므로 서행하며 통과한다.
-      en: Drive through slowly, as the pedestrian has not left the kerb.
+    - ko: 승용자동차 9만 원, 원동기장치자전거 6만 원
+      en: Car 90,000 won, moped 60,000 won
+    - ko: 승용자동차 12만 원, 원동기장치자전거 8만 원
+      en: Car 120,000 won, moped 80,000 won
   explanation:
-    ko: 보행자가 횡단보도를 건너고 있을 때뿐 아니라 건너려고 할 때에도 횡단보도 앞(정지선이 있으면 정지선)에서 일시정지해야 합니다. 아직 보도에 있다는 이유로 서행만 하고 지나가면 위반입니다.
-    en: You must come to a full stop before the crossing, at the stop line if there is one, when a pedestrian is crossing or about to cross. Merely slowing down because the person is still on the pavement is an offence.
+    ko: 횡단보도에서 보행자의 횡단을 방해하면 범칙금은 승용자동차 6만 원, 원동기장치자전거 4만 원으로 신호 위반과 같습니다. 12만 원과 8만 원은 오전 8시부터 오후 8시까지 보호구역에서 위반한 경우의 금액입니다.
+    en: Obstructing a pedestrian on a crossing costs 60,000 won in a car and 40,000 won on a moped, the same as running a red light. The fines of 120,000 and 80,000 won apply in protection zones from 8 am to 8 pm.
 
 - id: Q0102
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 27(7)]
+  source: [act 12(1)]
   text:
-    ko: 어린이 보호구역 안의 신호기 없는 횡단보도에 접근하고 있다. 주변에 보행자가 전혀 없을 때 옳은 통행 방법은?
-    en: You approach a crossing with no lights in a school zone. There is nobody anywhere near it. What must you do?
+    ko: 주변 도로를 어린이 보호구역으로 지정할 수 있는 시설이 아닌 것은? (조례로 따로 정한 경우는 제외)
+    en: Unless a local by-law adds it, which of these is NOT a place around which a school zone may be designated?
   options:
-    - ko: 등·하교 시간에는 일시정지하고 그 밖에는 서행한다.
-      en: Stop at school arrival and leaving times, and otherwise drive slowly.
-    - ko: 즉시 멈출 수 있는 속도로 서행하며 통과한다.
-      en: Drive through slowly enough to stop at once.
-    - ko: 횡단보도 앞에서 일시정지한 후 통과한다.
-      en: Come to a full stop before the crossing, then go on.
+    - ko: 유치원
+      en: A kindergarten
+    - ko: 특수학교
+      en: A special school
+    - ko: 일반 중학교
+      en: An ordinary middle school
       correct: true
-    - ko: 제한속도만 지키면서 그대로 통과한다.
-      en: Carry on through within the speed limit.
+    - ko: 초등학교 과정이 있는 외국인학교
+      en: A school for foreigners that teaches primary years
   explanation:
-    ko: 어린이 보호구역의 신호기 없는 횡단보도 앞에서는 건너는 사람이 있든 없든 일시정지해야 합니다. 등·하교 시간에 한정된 의무가 아니며, 서행으로 대신할 수 없습니다.
-    en: At a crossing with no lights in a school zone, you must come to a full stop whether or not anyone is crossing. The duty is not limited to school hours, and driving slowly is no substitute.
+    ko: 유치원, 초등학교, 특수학교와 유치원·초등학교 과정이 있는 외국인학교 등의 주변 도로는 어린이 보호구역으로 지정할 수 있습니다. 일정한 어린이집과 학원도 대상이지만, 일반 중학교는 법에 열거되어 있지 않습니다.
+    en: School zones may be designated around kindergartens, primary schools, special schools and schools for foreigners with kindergarten or primary years. Certain nurseries and private academies also qualify, but the Act does not list ordinary middle schools.
 
 - id: Q0103
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 13(1), act 13(2)]
+  source: [act 8(1), act 8(4)]
   text:
-    ko: 도로 옆 주유소에 들어가려고 보도를 가로지를 때 옳은 방법은?
-    en: You need to drive across the pavement to enter a petrol station. How must you do it?
+    ko: 보도와 차도가 구분된 도로에서 보행자의 통행 방법으로 옳은 것은?
+    en: Which is true for pedestrians on a road that has a separate pavement?
   options:
-    - ko: 보행자가 보이지 않으면 멈추지 않고 서행하여 횡단한다.
-      en: Cross slowly without stopping if you can see no pedestrians.
-    - ko: 비상점멸등을 켜서 보행자를 멈추게 한 후 횡단한다.
-      en: Switch on the hazard lights so that pedestrians wait, then cross.
-    - ko: 뒤차에 방해되지 않게 보도 위로 올라선 후 정지한다.
-      en: Pull onto the pavement to clear the lane, and then come to a stop.
-    - ko: 보도 직전에 일시정지하여 좌우를 살핀 후 보행자를 방해하지 않게 횡단한다.
-      en: Come to a full stop just before the pavement, look both ways, then cross.
+    - ko: 보도에서는 좌측통행을 원칙으로 한다.
+      en: As a rule, they keep to the left on the pavement.
+    - ko: 다가오는 차가 없으면 차도를 따라 걸어도 된다.
+      en: They may walk along the carriageway if nothing is coming.
+    - ko: 공사로 보도 통행이 금지되어도 차도로는 걸을 수 없다.
+      en: They may not use the carriageway even if works close the pavement.
+    - ko: 보도에서는 우측통행을 원칙으로 한다.
+      en: As a rule, they keep to the right on the pavement.
       correct: true
   explanation:
-    ko: 도로 밖의 장소로 드나들 때에는 보도를 횡단할 수 있지만, 그 직전에 일시정지하여 좌우를 살피고 보행자를 방해하지 않아야 합니다. 보행자가 보이지 않아도 일시정지는 생략할 수 없습니다.
-    en: You may cross a pavement to enter or leave premises, but you must first come to a full stop just before it, look left and right, and not obstruct pedestrians. The stop is required even when you can see nobody.
+    ko: 보행자는 보도로 다녀야 하고, 보도에서는 우측통행이 원칙입니다. 차도를 횡단할 때나 공사로 보도 통행이 금지된 때처럼 부득이한 경우는 예외이지만, 차가 없다는 것만으로는 차도로 걸을 수 없습니다.
+    en: Pedestrians must use the pavement, and as a rule keep to the right on it. They may leave it to cross the road or when they have no choice, as when works close it, but not merely because no traffic is coming.
 
 - id: Q0104
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 27(2), act 25(1)]
+  source: [act 52(4), decree annex 8]
   text:
-    ko: 녹색 신호에 우회전하는데, 우회전한 뒤 만나는 횡단보도를 보행자가 보행 신호에 따라 건너고 있다. 옳은 행동은?
-    en: You turn right on a green light. People are using the crossing on the road you are entering, on their green signal. What must you do?
+    ko: 어린이통학버스 신고도 한정면허도 없는 자동차에 어린이통학버스와 비슷한 도색과 표지를 하는 것에 관한 설명으로 옳은 것은?
+    en: A vehicle is neither reported nor licensed as a school bus. Which is true of painting and marking it to look like one?
   options:
-    - ko: 횡단보도 앞에 멈추어 보행자가 건너기를 기다린다.
-      en: Stop short of the crossing and wait there until they have finished crossing.
+    - ko: 그렇게 꾸미는 것과 그 차를 운전하는 것 모두 금지된다.
+      en: Both doing so and driving the vehicle are forbidden.
       correct: true
-    - ko: 뒤차가 밀리지 않도록 횡단보도 위에 들어가 기다린다.
-      en: Wait on the crossing itself so as not to block the traffic behind.
-    - ko: 차량 신호가 녹색이므로 보행자보다 먼저 통과한다.
-      en: Go ahead of them, because your own light is green.
-    - ko: 보행자 사이에 빈틈이 생기면 서행하며 빠져나간다.
-      en: Edge slowly through a gap between the pedestrians.
+    - ko: 실제로 어린이를 태우고 다니는 차라면 허용된다.
+      en: It is allowed if the vehicle really does carry children.
+    - ko: 꾸민 사람만 위반이고 그 차를 운전한 사람은 위반이 아니다.
+      en: Whoever does it breaks the law, but the driver does not.
+    - ko: 승하차 점멸등을 달지 않으면 허용된다.
+      en: It is allowed as long as no boarding lights are fitted.
   explanation:
-    ko: 교차로에서 좌회전이나 우회전하는 차는 신호에 따라 건너는 보행자의 통행을 방해해서는 안 됩니다. 차량 신호가 녹색이어도 보행자가 우선이므로 횡단보도 앞에서 멈추어야 합니다.
-    en: When turning at an intersection, you must not obstruct pedestrians who are crossing with their signal. Your green light gives you no priority over them, so stop short of the crossing.
+    ko: 신고나 한정면허 없이 어린이통학버스와 비슷한 도색과 표지를 해서는 안 되고, 그런 차를 운전해서도 안 됩니다. 실제로 어린이를 태우는 차라도 예외가 아니며, 운전자는 범칙금 대상입니다.
+    en: Without the report or licence, nobody may paint and mark a vehicle like a school bus, or drive one that looks so. Actually carrying children makes no exception, and the driver faces an on-the-spot fine.
 
 - id: Q0105
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 27(5), act 10(3)]
+  source: [act 2, act 27(1), rule 2-4]
   text:
-    ko: 횡단보도가 없는 도로에서 보행자가 가장 짧은 거리로 길을 건너고 있다. 운전자의 의무로 옳은 것은?
-    en: On a road with no pedestrian crossing, someone is walking across by the shortest route. What is your duty?
+    ko: 운행안전인증을 받은 배달용 실외이동로봇이 신호기 없는 횡단보도를 건너고 있다. 도로교통법상 옳은 설명은?
+    en: A safety-certified outdoor delivery robot is going over a crossing that has no lights. Which is correct under the Road Traffic Act?
   options:
-    - ko: 어린이나 노인인 경우에 한하여 정지한다.
-      en: Stop only if it is a child or an older person.
-    - ko: 안전거리를 두고 일시정지하여 건너게 한다.
-      en: Come to a full stop at a safe distance and let them cross.
+    - ko: 로봇은 차에 해당하므로 직진하는 차가 우선한다.
+      en: It counts as a vehicle, so traffic going straight on has priority.
+    - ko: 로봇은 보행자에 포함되므로 일시정지해야 한다.
+      en: It counts as a pedestrian, so you must come to a full stop.
       correct: true
-    - ko: 차가 우선이므로 경음기로 주의를 준다.
-      en: Sound the horn, as vehicles have priority.
-    - ko: 속도를 줄여 보행자의 뒤쪽으로 지나간다.
-      en: Slow down and pass behind the pedestrian.
+    - ko: 운용하는 사람이 함께 건널 때에만 일시정지하면 된다.
+      en: You need to stop only if its operator is crossing with it.
+    - ko: 로봇은 물건이므로 서행하며 피해 가면 된다.
+      en: It counts as an object, so you may steer slowly round it.
   explanation:
-    ko: 횡단보도가 없는 도로에서 보행자는 가장 짧은 거리로 건널 수 있고, 운전자는 안전거리를 두고 일시정지하여 안전하게 건너도록 해야 합니다. 보행자의 나이와 관계없는 의무입니다.
-    en: Where a road has no crossing, pedestrians may cross by the shortest route, and you must come to a full stop at a safe distance to let them. This applies whatever the pedestrian's age.
+    ko: 운행안전인증을 받은 실외이동로봇은 차가 아니라 보행자에 포함됩니다. 운용하는 사람이 옆에 없어도, 로봇이 횡단보도를 건너고 있으면 그 앞에서 일시정지해야 합니다.
+    en: The Act counts a safety-certified outdoor mobile robot as a pedestrian, not a vehicle. You must come to a full stop for it at a crossing, whether or not its operator is with it.
 
 - id: Q0106
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -121,23 +121,23 @@
 
 - id: Q0107
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 27(6), act 8(3)]
+  source: [act 11(2), decree 8]
   text:
-    ko: 보도도 중앙선도 없는 주택가 골목길에서 보행자가 길 가운데로 걷고 있다. 옳은 운전 방법은?
-    en: Someone is walking in the middle of a residential lane that has no pavement and no centre line. How should you drive?
+    ko: 도로교통법령이 앞을 보지 못하는 사람에 준하여 보호하는 사람은?
+    en: Whom does road traffic law protect in the same way as a blind person?
   options:
-    - ko: 보행자가 가장자리로 걸어야 하므로 경음기로 비키게 한다.
-      en: Sound the horn to move them over, as they have to keep to the edge.
-    - ko: 옆으로 공간이 생기면 속도를 높여 빨리 지나간다.
-      en: Speed up and get past quickly as soon as there is room.
-    - ko: 보행자가 차를 알아차리도록 바로 뒤에 붙어서 따라간다.
-      en: Follow close behind so that they notice your vehicle.
-    - ko: 거리를 두고 서행하며, 보행에 방해가 되면 일시정지한다.
-      en: Keep your distance, drive slowly and stop if you are in their way.
+    - ko: 한국어를 읽지 못하는 사람
+      en: A person who cannot read Korean
+    - ko: 한쪽 팔을 쓰지 못하는 사람
+      en: A person who cannot use one arm
+    - ko: 임신 중인 사람
+      en: A person who is pregnant
+    - ko: 듣지 못하는 사람
+      en: A person who cannot hear
       correct: true
   explanation:
-    ko: 보도와 차도의 구분도 중앙선도 없는 도로에서 보행자는 도로의 모든 부분으로 다닐 수 있습니다. 운전자는 안전한 거리를 두고 서행하고, 통행에 방해가 되면 서행하거나 일시정지해야 합니다. 가장자리로 걸을 의무는 중앙선이 있는 도로 등에 적용됩니다.
-    en: On a road with no pavement and no centre line, pedestrians may use the whole width. Keep a safe distance and drive slowly, slowing further or stopping if you would hinder them. The duty to walk at the edge applies on roads such as those with a centre line.
+    ko: 듣지 못하는 사람, 신체의 평형기능에 장애가 있는 사람, 의족 등이 없으면 걸을 수 없는 사람은 앞을 보지 못하는 사람에 준하여 보호됩니다. 팔의 장애나 임신은 이 범위에 들어 있지 않습니다.
+    en: The protection given to blind people extends to those who cannot hear, have a balance disorder, or cannot walk without an artificial leg or the like. An arm disability and pregnancy are not on that list.
 
 - id: Q0108
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -163,8 +163,8 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 28-2, act 12(1)]
   text:
-    ko: 보행자우선도로에서 시·도경찰청장이나 경찰서장이 제한할 수 있는 통행속도로 도로교통법에 규정된 것은?
-    en: What speed limit does the Road Traffic Act let the police set on a pedestrian-priority road?
+    ko: 도로교통법은 보행자우선도로의 통행속도를 시속 몇 킬로미터 이내로 제한할 수 있다고 정하고 있는가?
+    en: Which figure does the Road Traffic Act give for the speed limit that police may set on a pedestrian-priority road?
   options:
     - ko: 시속 10킬로미터 이내
       en: Up to 10 km/h
@@ -183,7 +183,7 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 8(3), act 27(6)]
   text:
-    ko: 보행자우선도로에서 보행자가 할 수 있는 일과 해서는 안 되는 일에 관한 설명으로 옳은 것 2가지는?
+    ko: 보행자우선도로에서 보행자의 통행 방법으로 옳은 것 2가지는?
     en: Which two statements about people walking on a pedestrian-priority road are correct?
   options:
     - ko: 도로의 오른쪽 가장자리로 통행해야 한다.
@@ -202,23 +202,23 @@
 
 - id: Q0111
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 28(2), act 28(3)]
+  source: [act 9(1), act 9(2), decree 7]
   text:
-    ko: 보행자전용도로의 통행을 특별히 허용받은 차의 운전 방법으로 옳은 것은?
-    en: Your vehicle has been specially allowed to use a pedestrian-only road. How must you drive there?
+    ko: 행렬이 도로의 중앙으로 통행할 수 있는 경우는?
+    en: When may a procession use the middle of the road?
   options:
-    - ko: 시속 20킬로미터에 맞추어 도로 중앙으로 운행한다.
-      en: Keep to 20 km/h along the middle of the road.
-    - ko: 비상점멸등을 켜고 시속 30킬로미터 이내로 운행한다.
-      en: Keep within 30 km/h with the hazard lights on.
-    - ko: 경음기로 보행자를 비키게 하면서 운행한다.
-      en: Use the horn to clear a way through.
-    - ko: 보행자의 걸음 속도로 운행하거나 일시정지한다.
-      en: Go at walking pace or come to a full stop.
+    - ko: 학생의 대열이 교사의 인솔을 받아 현장학습을 가는 경우
+      en: When a teacher is leading a column of pupils on a school trip
+    - ko: 군부대의 행렬이 훈련장으로 이동하는 경우
+      en: When a military column is moving to a training ground
+    - ko: 동호회 회원들이 현수막을 들고 걸어가는 경우
+      en: When members of a club are walking with a banner
+    - ko: 사회적으로 중요한 행사에 따라 시가를 행진하는 경우
+      en: When it is a street parade for an important public event
       correct: true
   explanation:
-    ko: 보행자전용도로는 원칙적으로 차가 다닐 수 없고, 통행이 허용된 차도 보행자의 걸음 속도로 운행하거나 일시정지해야 합니다. 시속 20킬로미터는 보행자우선도로에서 정할 수 있는 제한속도입니다.
-    en: Vehicles are normally barred from pedestrian-only roads, and one that is allowed in must go at walking pace or stop. The 20 km/h figure is the limit that may be set on a pedestrian-priority road.
+    ko: 사회적으로 중요한 행사에 따라 시가를 행진하는 행렬은 도로의 중앙으로 통행할 수 있습니다. 학생의 대열, 군부대의 행렬, 기나 현수막을 든 행렬은 차도로 다닐 수 있지만 그 우측으로 통행해야 합니다.
+    en: A procession may use the middle of the road when parading through the streets for an event of public importance. Columns of pupils or troops and processions with flags or banners may use the carriageway, but must keep to its right.
 
 - id: Q0112
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -271,7 +271,7 @@
     - ko: 횡단보도가 없는 도로에서는 가장 짧은 거리로 건넌다.
       en: On a road with no crossing, take the shortest route across.
       correct: true
-    - ko: 육교를 이용할 수 없는 지체장애인은 교통에 방해되지 않게 도로로 건널 수 있다.
+    - ko: 육교를 이용할 수 없는 지체장애인은 교통에 방해되지 않게 도로를 건널 수 있다.
       en: A physically disabled person who cannot use a footbridge may cross the road without hindering traffic.
       correct: true
     - ko: 횡단보도가 없는 곳에서는 멈춰 있는 차의 바로 앞이나 뒤로 건넌다.
@@ -366,43 +366,43 @@
 
 - id: Q0119
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 27(3)]
+  source: [act 12(5), zones-rule 8(1), zones-rule 8(2)]
   text:
-    ko: 교통정리를 하지 않는 교차로에서 좌회전하려는데, 들어가려는 도로를 보행자가 건너고 있다. 횡단보도 표시는 없다. 옳은 설명은?
-    en: You are turning left at an uncontrolled intersection. Someone is crossing the road you are turning into, where no crossing is marked. Which is correct?
+    ko: 어린이 보호구역에서 학교의 주 출입문과 직접 연결된 도로에 설치해서는 안 되는 것은?
+    en: In a school zone, what must NOT be installed on the road that leads directly to the main gate?
   options:
-    - ko: 보행자가 절반을 건너기 전이면 먼저 지나간다.
-      en: You go first unless they are halfway across.
-    - ko: 방향지시등을 먼저 켰다면 차가 우선한다.
-      en: You have priority if you signalled first.
-    - ko: 보행자의 통행을 방해해서는 안 된다.
-      en: You must not obstruct the pedestrian.
+    - ko: 과속방지시설
+      en: Speed humps
+    - ko: 방호울타리
+      en: Guard fences
+    - ko: 노상주차장
+      en: On-street parking bays
       correct: true
-    - ko: 횡단보도가 없으므로 차가 우선한다.
-      en: You have priority, as no crossing is marked.
+    - ko: 미끄럼 방지시설
+      en: Anti-skid road surfacing
   explanation:
-    ko: 교통정리가 없는 교차로나 그 부근에서 도로를 건너는 보행자의 통행을 방해해서는 안 됩니다. 횡단보도 표시가 없거나 방향지시등을 켰다고 해서 차에 우선권이 생기지 않습니다.
-    en: You must not obstruct pedestrians crossing at or near an uncontrolled intersection. Neither the lack of a marked crossing nor your turn signal gives you priority.
+    ko: 주 출입문과 직접 연결된 도로에는 노상주차장을 설치할 수 없고, 어린이 보호구역에 이미 있는 노상주차장은 지체 없이 폐지해야 합니다. 과속방지시설, 미끄럼 방지시설과 방호울타리는 우선적으로 설치해야 하는 시설입니다.
+    en: On-street parking may not be provided on the road leading directly to the main gate, and existing bays in a school zone must be removed without delay. Speed humps, anti-skid surfacing and guard fences are among the things to be installed as a priority.
 
 - id: Q0120
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 22(2), act 27(1)]
+  source: [act 10(1), rule 11]
   text:
-    ko: 편도 2차로에서 앞차가 신호기 없는 횡단보도 앞에 보행자를 위해 멈추었다. 뒤따르던 운전자의 행동으로 옳은 것은?
-    en: On a road with two lanes each way, the vehicle ahead stops for a pedestrian at a crossing with no lights. What should you do?
+    ko: 간선도로에서 횡단보도는 육교, 지하도나 다른 횡단보도로부터 몇 미터 이내에는 설치하지 않는 것이 기준인가? (보호구역 등 예외는 제외)
+    en: On a main (arterial) road, what is the standard distance from a footbridge, subway or other crossing within which no new crossing is placed? (Leave aside protection zones and other exceptions.)
   options:
-    - ko: 왼쪽 차로가 비어 있으면 서행하며 앞지른다.
-      en: Overtake slowly if the lane on the left is clear.
-    - ko: 경음기로 보행자에게 알리면서 옆으로 지나간다.
-      en: Pass alongside, sounding the horn to warn the pedestrian.
-    - ko: 보행자가 내 앞에 이르기 전에 먼저 지나간다.
-      en: Get past before the pedestrian reaches your path.
-    - ko: 앞지르지 않고 함께 정지하여 기다린다.
-      en: Stop as well and wait, without overtaking.
+    - ko: 30미터
+      en: 30 metres
+    - ko: 50미터
+      en: 50 metres
+    - ko: 100미터
+      en: 100 metres
+    - ko: 200미터
+      en: 200 metres
       correct: true
   explanation:
-    ko: 법에 따라 또는 위험을 막기 위해 정지한 차는 앞지를 수 없고, 횡단보도에 보행자가 있으면 뒤차에도 일시정지 의무가 있습니다. 옆 차로가 비어 보여도 멈춘 차에 가려진 보행자가 나올 수 있습니다.
-    en: You may not overtake a vehicle that has stopped to obey the law or avoid danger, and you too must stop for the pedestrian. The next lane may look clear while the stopped vehicle hides someone walking into it.
+    ko: 횡단보도는 육교, 지하도나 다른 횡단보도로부터 200미터 이내에는 설치하지 않는 것이 원칙이고, 100미터는 집산도로와 국지도로의 기준입니다. 보호구역이나 보행자의 안전을 위해 특히 필요한 곳에는 더 가깝게 설치할 수 있습니다.
+    en: As a rule, no crossing is placed within 200 metres of a footbridge, subway or other crossing; the 100 metre figure is for collector and local roads. Crossings may be closer together in protection zones or where pedestrians especially need them.
 
 - id: Q0121
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -447,10 +447,10 @@
 
 - id: Q0123
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 12(1)]
+  source: [act 12(1), rule 19(1)]
   text:
-    ko: 어린이 보호구역에서 시장 등이 제한할 수 있는 통행속도로 도로교통법에 규정된 것은?
-    en: What speed limit does the Road Traffic Act let the local authority set in a school zone?
+    ko: 도로교통법은 어린이 보호구역의 통행속도를 시속 몇 킬로미터 이내로 제한할 수 있다고 정하고 있는가?
+    en: Which figure does the Road Traffic Act give for the speed limit that may be set in a school zone?
   options:
     - ko: 시속 30킬로미터 이내
       en: Up to 30 km/h
@@ -462,8 +462,8 @@
     - ko: 시속 60킬로미터 이내
       en: Up to 60 km/h
   explanation:
-    ko: 어린이 보호구역에서는 자동차와 원동기장치자전거의 속도를 시속 30킬로미터 이내로 제한할 수 있습니다. 더 높은 속도로 표시된 구간도 있지만 법에 규정된 수치는 30킬로미터이며, 실제 운전에서는 표지를 확인해야 합니다.
-    en: In a school zone, motor vehicles and mopeds may be limited to 30 km/h or less. Some stretches are signed with a higher limit, but 30 km/h is the figure in the Act, so read the signs as you enter.
+    ko: 어린이 보호구역에서는 자동차와 원동기장치자전거의 속도를 시속 30킬로미터 이내로 제한할 수 있습니다. 시속 50킬로미터는 주거·상업·공업지역 일반도로의 기본 제한속도입니다.
+    en: In a school zone, motor vehicles and mopeds may be limited to 30 km/h or less. The figure of 50 km/h is the standard limit on ordinary roads in residential, commercial and industrial areas.
 
 - id: Q0124
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -543,13 +543,13 @@
       en: 150,000 won
   explanation:
     ko: 오전 8시부터 오후 8시까지 어린이 보호구역에서 승용자동차의 신호 위반 범칙금은 12만 원입니다. 6만 원은 보호구역이 아닌 곳의 금액입니다.
-    en: Between 8 am and 8 pm, a car driver who disobeys a signal in a school zone is fined 120,000 won. The 60,000 won fine applies on ordinary roads.
+    en: Between 8 am and 8 pm, a car driver who disobeys a signal in a school zone is fined 120,000 won. The 60,000 won fine applies outside protection zones.
 
 - id: Q0128
   classes: [C2, C1, LARGE_SPECIAL]
   source: [decree annex 10, decree annex 8, decree 93(2)]
   text:
-    ko: 오후 2시에 제한속도가 시속 30킬로미터인 어린이 보호구역을 승용자동차로 시속 55킬로미터로 달렸다. 범칙금은?
+    ko: 오후 2시에 제한속도가 시속 30킬로미터인 어린이 보호구역에서 승용자동차가 시속 55킬로미터로 주행하였다. 범칙금은?
     en: At 2 pm a car is driven at 55 km/h in a school zone with a 30 km/h limit. What is the on-the-spot fine?
   options:
     - ko: 6만 원
@@ -562,8 +562,8 @@
     - ko: 15만 원
       en: 150,000 won
   explanation:
-    ko: 시속 25킬로미터를 초과했으므로 '20킬로미터 초과 40킬로미터 이하' 구간이고, 낮 시간 보호구역에서 승용자동차의 범칙금은 9만 원입니다. 같은 위반을 일반 도로에서 하면 6만 원입니다.
-    en: The car is 25 km/h over, in the band of more than 20 and up to 40 km/h, which costs 90,000 won in a protection zone by day. The same excess on an ordinary road costs 60,000 won.
+    ko: 제한속도를 시속 25킬로미터 초과했으므로 '20킬로미터 초과 40킬로미터 이하' 구간이고, 낮 시간 보호구역에서 승용자동차의 범칙금은 9만 원입니다. 같은 위반을 보호구역 밖에서 하면 6만 원입니다.
+    en: The car is 25 km/h over, in the band of more than 20 and up to 40 km/h, which costs 90,000 won in a protection zone by day. The same excess outside the zone costs 60,000 won.
 
 - id: Q0129
   classes: [C2, C1, LARGE_SPECIAL]
@@ -609,8 +609,8 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [rule annex 28]
   text:
-    ko: 오전 11시에 어린이 보호구역에서 신호를 위반한 운전자가 받는 벌점은?
-    en: How many penalty points does a driver get for running a red light in a school zone at 11 am?
+    ko: 오전 11시에 어린이 보호구역에서 신호를 위반한 자동차나 원동기장치자전거(개인형 이동장치 제외)의 운전자가 받는 벌점은?
+    en: How many penalty points does the driver of a car or moped (other than a personal mobility device) get for running a red light in a school zone at 11 am?
   options:
     - ko: 15점
       en: 15 points
@@ -630,8 +630,8 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [aggravated-act 5-13, accident-act 3(1)]
   text:
-    ko: 어린이 보호구역에서 안전운전 의무를 어겨 어린이를 사망하게 한 운전자의 법정형은?
-    en: A driver who fails to take the care required in a school zone kills a child. What penalty does the law set?
+    ko: 어린이 보호구역에서 안전운전 의무를 어겨 어린이를 사망하게 한 자동차 운전자의 법정형은?
+    en: The driver of a motor vehicle kills a child by failing to take the care required in a school zone. What penalty does the law set?
   options:
     - ko: 무기 또는 3년 이상의 징역
       en: Imprisonment for life or for at least 3 years
@@ -677,22 +677,22 @@
     - ko: 차의 통행을 금지하거나 제한하는 것
       en: Banning or restricting vehicle traffic
       correct: true
-    - ko: 학부모 차량의 제한속도를 면제하는 것
-      en: Exempting parents' vehicles from the speed limit
+    - ko: 정체를 줄이도록 차의 보도 통행을 허용하는 것
+      en: Opening the pavement to vehicles to ease queues
     - ko: 이면도로를 일방통행로로 운영하는 것
       en: Making side streets one-way
       correct: true
     - ko: 신호기 없는 횡단보도의 일시정지 의무를 면제하는 것
       en: Lifting the duty to stop at crossings with no lights
   explanation:
-    ko: 보호구역에서는 통행 금지·제한, 주정차 금지, 시속 30킬로미터 이내의 속도 제한, 이면도로의 일방통행 지정을 할 수 있습니다. 특정 차량의 속도 제한이나 횡단보도 일시정지 의무를 면제하는 조치는 없습니다.
-    en: In a protection zone the police may ban or restrict traffic, ban stopping and parking, limit speed to 30 km/h or less, and make side streets one-way. The measures include no exemption from the speed limit or from stopping at crossings.
+    ko: 보호구역에서는 통행 금지·제한, 주정차 금지, 시속 30킬로미터 이내의 속도 제한, 이면도로의 일방통행 지정을 할 수 있습니다. 차의 보도 통행을 허용하거나 횡단보도 일시정지 의무를 면제하는 조치는 없습니다.
+    en: In a protection zone the police may ban or restrict traffic, ban stopping and parking, limit speed to 30 km/h or less, and make side streets one-way. None of the measures opens pavements to vehicles or lifts the duty to stop at crossings.
 
 - id: Q0135
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 12-2(1)]
   text:
-    ko: 도로교통법이 주변 도로를 노인 보호구역으로 지정할 수 있다고 직접 열거한 시설 2가지는?
+    ko: 도로교통법상 주변 도로를 노인 보호구역으로 지정할 수 있는 시설 2가지는? (조례로 따로 정한 경우는 제외)
     en: Which two places does the Road Traffic Act itself list as sites around which a senior zone may be designated?
   options:
     - ko: 대형마트
@@ -734,7 +734,7 @@
   source: [act 51(1)]
   text:
     ko: 편도 2차로 도로의 2차로에 어린이통학버스가 정차하여 승하차 점멸등을 켜고 있다. 같은 방향 1차로 운전자의 행동으로 옳은 것은?
-    en: A school bus has stopped in lane 2 of two, with its boarding lights flashing. You are going the same way in lane 1. What must you do?
+    en: On a road with two lanes each way, a school bus has stopped in lane 2 with its boarding lights flashing. You are going the same way in lane 1. What must you do?
   options:
     - ko: 버스에 이르기 전에 일시정지하여 안전을 확인한 후 서행한다.
       en: Stop before you reach the bus, check it is safe, then drive slowly.
@@ -873,7 +873,7 @@
 
 - id: Q0144
   classes: [C2, C1, LARGE_SPECIAL]
-  source: [act 52(1), act 52(2), rule 34, decree 31]
+  source: [act 52(1), act 52(2), rule 34]
   text:
     ko: 유치원이 어린이통학버스를 운영하기 위한 요건으로 옳은 것 2가지는? (한정면허 운송사업용 차와 장애아동을 위해 튜닝한 차는 제외)
     en: Which two requirements apply to a kindergarten's own school bus? (Leave aside licensed transport businesses and vehicles converted for disabled children.)
@@ -897,7 +897,7 @@
   source: [act 53-3(2), decree 31-2(3)]
   text:
     ko: 어린이통학버스를 계속 운전하는 사람이 받아야 하는 정기 안전교육의 주기는?
-    en: How often must someone who goes on driving a school bus take refresher safety training?
+    en: How often must a serving school bus driver take refresher safety training?
   options:
     - ko: 1년마다
       en: Every year
@@ -909,8 +909,8 @@
     - ko: 5년마다
       en: Every 5 years
   explanation:
-    ko: 운영자, 운전자와 동승 보호자는 일을 시작하기 전에 신규 안전교육을 받고, 그 뒤 2년마다 정기 안전교육을 받아야 합니다. 숫자 3은 주기가 아니라 교육 시간(3시간 이상)입니다.
-    en: Operators, drivers and escorts take safety training before they start and every 2 years after that. The figure 3 is the length of the course, at least 3 hours, not the interval.
+    ko: 운영자, 운전자와 동승 보호자는 일을 시작하기 전에 신규 안전교육을 받고, 그 뒤 2년마다 정기 안전교육을 받아야 합니다. 교육 시간은 3시간 이상이지만 주기는 3년이 아니라 2년입니다.
+    en: Operators, drivers and escorts take safety training before they start and every 2 years after that. The course lasts at least 3 hours, but the interval is 2 years, not 3.
 
 - id: Q0146
   classes: [MOPED, C2, C1, LARGE_SPECIAL]

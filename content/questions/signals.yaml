@@ -1,6 +1,6 @@
 - id: Q0201
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2]
+  source: [rule annex 2, act 22(3)]
   text:
     ko: 원형 녹색 등화만 켜진 교차로에서 차가 할 수 있는 것 2가지는? (별도의 표지나 우회전 신호등은 없다)
     en: Only the round green light is showing, and there are no signs or right-turn lights. Which two things may you do?
@@ -13,111 +13,111 @@
     - ko: 우회전
       en: Turn right
       correct: true
-    - ko: 마주 오는 차에 양보한 후 좌회전
-      en: Turn left after giving way to oncoming traffic
+    - ko: 교차로 안에서 느린 앞차 앞지르기
+      en: Overtake a slow vehicle inside the intersection
   explanation:
-    ko: 녹색 등화에서는 직진하거나 우회전할 수 있습니다. 좌회전은 녹색 화살표가 켜졌거나 비보호좌회전 표지·표시가 있을 때 할 수 있으며, 마주 오는 차가 없다는 것만으로는 허용되지 않습니다.
-    en: A round green light lets you go straight on or turn right. Turning left needs a green arrow or an unprotected left turn sign or marking; an empty road ahead is not enough.
+    ko: 녹색 등화에서는 직진하거나 우회전할 수 있습니다. 좌회전은 녹색 화살표가 켜졌거나 비보호좌회전 표지·표시가 있을 때 할 수 있으며, 마주 오는 차가 없다는 것만으로는 허용되지 않습니다. 교차로에서는 신호와 관계없이 앞지르기가 금지됩니다.
+    en: A round green light lets you go straight on or turn right. Turning left needs a green arrow or an unprotected left turn sign or marking; an empty road ahead is not enough. Overtaking in an intersection is banned whatever the light.
 
 - id: Q0202
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2]
+  source: [rule annex 5]
   text:
-    ko: 직진 중 정지선에 이르기 전에 신호가 황색 등화로 바뀌었다. 옳은 행동은?
-    en: You are going straight on, and the light turns amber before you reach the stop line. What must you do?
+    ko: 적색·황색·녹색 화살표·녹색의 4색 신호등이 켜지는 기본 순서로 옳은 것은?
+    en: What is the standard sequence of a four-lamp signal with red, amber, green arrow and green lamps?
   options:
-    - ko: 정지선을 지나 횡단보도 위에 정지한다.
-      en: Stop on the crossing beyond the stop line.
-    - ko: 정지선 직전에 정지한다.
-      en: Stop just before the stop line.
+    - ko: 녹색 → 적색과 녹색 화살표 → 황색 → 적색과 황색 → 적색
+      en: Green, red with arrow, amber, red with amber, red
+    - ko: 녹색 → 황색 → 적색과 녹색 화살표 → 적색과 황색 → 적색
+      en: Green, amber, red with arrow, red with amber, red
       correct: true
-    - ko: 좌우를 살피면서 서행하여 통과한다.
-      en: Drive through slowly, looking both ways.
-    - ko: 적색이 되기 전에 속도를 높여 통과한다.
-      en: Speed up to get through before the red.
+    - ko: 녹색 → 황색 → 적색과 황색 → 적색과 녹색 화살표 → 적색
+      en: Green, amber, red with amber, red with arrow, red
+    - ko: 녹색 → 적색과 황색 → 적색과 녹색 화살표 → 황색 → 적색
+      en: Green, red with amber, red with arrow, amber, red
   explanation:
-    ko: 황색 등화에서는 정지선이나 횡단보도, 교차로의 직전에 정지해야 합니다. 주의하면서 진행할 수 있는 것은 황색 등화가 깜박일 때입니다.
-    en: A steady amber light means stop just before the stop line, crossing or intersection. It is a flashing amber light that lets you go on with care.
+    ko: 기본 순서는 녹색, 황색, 적색과 녹색 화살표, 적색과 황색, 적색입니다. 녹색이 끝날 때와 화살표가 끝날 때 각각 황색이 켜집니다. 교통 여건에 따라 순서를 달리한 교차로도 있으므로 다음 신호를 예측하여 출발해서는 안 됩니다.
+    en: The standard sequence is green, amber, red with the green arrow, red with amber, then red. Amber shows once after the green and again after the arrow. An intersection may use a different order, so never move off on a guess.
 
 - id: Q0203
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2]
+  source: [act 160(3), decree annex 6, decree annex 8]
   text:
-    ko: 녹색 신호에 직진하여 차의 앞부분이 교차로에 들어선 순간 황색 등화로 바뀌었다. 옳은 행동은?
-    en: You go ahead on green, and the light turns amber just after the front of your vehicle has entered the intersection. What must you do?
+    ko: 보호구역이 아닌 곳에서 신호 위반이 무인 단속 장비에 찍혀 차의 사용자에게 과태료가 부과된다. 금액이 옳게 짝지어진 것은? (개인형 이동장치는 제외)
+    en: A camera records a red-light offence outside any protection zone. What administrative fine does the keeper of the vehicle receive? (Leave aside personal mobility devices.)
   options:
-    - ko: 뒤를 확인하고 정지선까지 후진한다.
-      en: Check behind and reverse to the stop line.
-    - ko: 신속히 교차로 밖으로 진행한다.
-      en: Carry on and clear the intersection promptly.
+    - ko: 승용자동차 6만 원, 원동기장치자전거 4만 원
+      en: Car 60,000 won, moped 40,000 won
+    - ko: 승용자동차 7만 원, 원동기장치자전거 5만 원
+      en: Car 70,000 won, moped 50,000 won
       correct: true
-    - ko: 그 자리에 멈추어 다음 신호를 기다린다.
-      en: Stop where you are and wait for the next green.
-    - ko: 차체가 절반 넘게 들어가지 않았으면 멈춘다.
-      en: Stop unless more than half of the vehicle is in.
+    - ko: 승용자동차 9만 원, 원동기장치자전거 7만 원
+      en: Car 90,000 won, moped 70,000 won
+    - ko: 승용자동차 13만 원, 원동기장치자전거 9만 원
+      en: Car 130,000 won, moped 90,000 won
   explanation:
-    ko: 차의 일부라도 이미 교차로에 들어갔다면 신속히 교차로 밖으로 나가야 합니다. 얼마나 들어갔는지는 관계없으며, 그 자리에 멈추면 다른 방향의 교통을 막게 됩니다.
-    en: If any part of your vehicle is already in the intersection, you must clear it promptly. How far in you are does not matter, and stopping there would block other traffic.
+    ko: 신호 위반 과태료는 승용자동차 7만 원, 원동기장치자전거 5만 원입니다. 6만 원과 4만 원은 위반한 운전자 본인에게 부과하는 범칙금입니다.
+    en: The administrative fine for disobeying a signal is 70,000 won for a car and 50,000 won for a moped. The amounts of 60,000 and 40,000 won are the on-the-spot fines given to the driver in person.
 
 - id: Q0204
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2]
+  source: [decree annex 2]
   text:
-    ko: 우회전 신호등이 없는 교차로에서 전방 신호가 적색일 때 우회전하는 방법으로 옳은 것은?
-    en: The light ahead is red and there is no separate right-turn light. How may you turn right?
+    ko: 앞차가 제동등을 반복하여 깜박이고 있다. 도로교통법령상 이 신호의 뜻은?
+    en: The vehicle ahead flashes its brake lights repeatedly. What does this signal mean in law?
   options:
-    - ko: 앞차가 정지했다가 출발하면 멈추지 않고 바로 뒤따라 우회전한다.
-      en: Follow the vehicle ahead straight round once it has made its own stop.
-    - ko: 보행자가 없으면 정지하지 않고 서행하면서 그대로 우회전한다.
-      en: Turn slowly without stopping, provided that there are no pedestrians.
-    - ko: 정지선 직전에 정지한 후 다른 교통을 방해하지 않고 우회전한다.
-      en: Stop at the line first, then turn without obstructing other traffic.
+    - ko: 후진하겠다.
+      en: I am going to reverse.
+    - ko: 내 차를 앞질러 가라.
+      en: Please overtake me.
+    - ko: 서행하겠다.
+      en: I am going to drive slowly.
       correct: true
-    - ko: 적색에는 우회전할 수 없으므로 녹색이 된 뒤에 우회전한다.
-      en: Wait for green, because turning right on red is forbidden.
+    - ko: 진로를 바꾸겠다.
+      en: I am going to change lanes.
   explanation:
-    ko: 적색 등화에서 우회전하려면 정지선, 횡단보도 및 교차로의 직전에서 먼저 정지한 뒤, 신호에 따라 진행하는 다른 차를 방해하지 않아야 합니다. 보행자가 없거나 앞차가 이미 멈추었다 갔어도 각 차가 정지해야 합니다.
-    en: To turn right on red, first stop before the stop line, crossing and intersection, then go without obstructing traffic that has the signal. Each vehicle must make its own stop, even with no pedestrians about.
+    ko: 제동등을 깜박이는 것은 서행 신호이고, 제동등을 켜는 것은 정지 신호입니다. 후진은 후진등으로, 진로 변경은 방향지시등으로 알리며, 앞질러 가라는 신호는 팔로 합니다.
+    en: Flashing the brake lights signals that the driver is going to drive slowly, while steady brake lights signal stopping. Reversing is shown by the reversing lamps, a lane change by an indicator, and an invitation to overtake by arm.
 
 - id: Q0205
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2]
+  source: [rule annex 2, act 25(1)]
   text:
-    ko: 전방의 차량 신호는 녹색이고 우회전 삼색등은 적색이다. 우회전하려는 차의 행동으로 옳은 것은?
-    en: The main light is green, but the three-colour right-turn light is red. You want to turn right. What must you do?
+    ko: 전방의 차량 신호는 적색이고 우회전 삼색등에는 녹색 화살표가 켜져 있다. 보행자가 없을 때 우회전에 관한 설명으로 옳은 것은?
+    en: The main light is red, but the three-colour right-turn light shows a green arrow. There are no pedestrians. Which is true of turning right?
   options:
-    - ko: 일시정지한 후 보행자가 없으면 서행하여 우회전한다.
-      en: Come to a full stop, then turn if there are no pedestrians.
-    - ko: 전방 신호가 우선이므로 서행하여 우회전한다.
-      en: Turn slowly, because the main light takes precedence.
-    - ko: 우회전 삼색등이 녹색 화살표로 바뀔 때까지 기다린다.
-      en: Wait until the right-turn light shows a green arrow.
+    - ko: 전방 신호가 녹색으로 바뀔 때까지 우회전할 수 없다.
+      en: You may not turn until the main light goes green.
+    - ko: 정지선에서 먼저 정지하지 않고 우회전하면 신호 위반이다.
+      en: Turning without first stopping at the line is a signal offence.
+    - ko: 정지하지 않고 서행하면서 우회전할 수 있다.
+      en: You may turn slowly without stopping.
       correct: true
-    - ko: 전방 신호가 적색으로 바뀌면 정지한 후 우회전한다.
-      en: Wait for the main light to go red, then turn after stopping.
+    - ko: 화살표 신호를 받았으므로 서행할 의무가 없다.
+      en: The arrow frees you from the duty to turn slowly.
   explanation:
-    ko: 우회전 삼색등이 있으면 우회전하는 차는 다른 신호등에 관계없이 그 신호를 따라야 하고, 적색이면 우회전할 수 없습니다. 정지한 후 우회전하는 방법은 우회전 삼색등이 없는 곳에서 가능합니다.
-    en: Where there is a three-colour right-turn light, it governs right turns whatever the other lights show, and red means no turn. Turning after a stop is for intersections without such a light.
+    ko: 우회전 삼색등이 있으면 우회전하는 차는 다른 신호등에 관계없이 그 신호를 따르므로, 녹색 화살표에서는 정지하지 않고 우회전할 수 있습니다. 적색 등화에서 먼저 정지하는 방법은 우회전 삼색등이 없는 곳에 적용됩니다. 우회전할 때 서행할 의무는 그대로입니다.
+    en: A three-colour right-turn light governs right turns whatever the other lights show, so its green arrow lets you turn without stopping. Stopping first on red is the rule where there is no such light. You must still take the turn slowly.
 
 - id: Q0206
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2]
+  source: [rule annex 7]
   text:
-    ko: 교차로의 적색 등화가 깜박이고 있을 때 옳은 통행 방법은?
-    en: What must you do at a flashing red light at an intersection?
+    ko: 경찰공무원이 팔을 수평으로 올려 내 쪽을 가리키며 바라본 뒤, 팔꿈치를 굽혀 손을 턱 앞으로 치켜드는 동작을 반복하고 있다. 이 수신호의 뜻은?
+    en: A police officer looks and points at you with a level arm, then bends the elbow to bring the hand up in front of the chin, and keeps repeating this. What does it mean?
   options:
-    - ko: 멈추지 않고 다른 교통에 주의하며 서행한다.
-      en: Drive through slowly and carefully without stopping.
-    - ko: 녹색 등화가 켜질 때까지 정지선에서 기다린다.
-      en: Wait at the stop line until a green light shows.
-    - ko: 교차하는 도로에 차가 보일 때에 한하여 정지한다.
-      en: Stop only if you can see traffic on the other road.
-    - ko: 일시정지한 후 다른 교통에 주의하며 진행한다.
-      en: Come to a full stop, then go on with care.
+    - ko: 정지선에 정지하라.
+      en: Stop at the stop line.
+    - ko: 정지선 뒤로 후진하라.
+      en: Reverse to behind the stop line.
+    - ko: 도로 가장자리에 차를 세워라.
+      en: Pull over at the edge of the road.
+    - ko: 가리키는 방향으로 진행하라.
+      en: Go on in the direction shown.
       correct: true
   explanation:
-    ko: 적색 점멸에서는 정지선이나 횡단보도, 교차로의 직전에 일시정지한 후 다른 교통에 주의하면서 진행할 수 있습니다. 다른 차가 보이지 않아도 정지해야 하며, 녹색 신호를 기다릴 필요는 없습니다.
-    en: At a flashing red light, come to a full stop before the stop line, crossing or intersection, then go on with care. You must stop even if you see no traffic, but need not wait for a green.
+    ko: 팔을 수평으로 올려 가리킨 뒤 손을 턱 앞이나 머리 뒤로 치켜드는 동작을 반복하는 것은 진행 신호입니다. 정지 신호는 손을 머리보다 높이 올려 세우고 손바닥을 상대에게 보이는 동작입니다.
+    en: Pointing with a level arm and repeatedly bringing the hand to the chin or behind the head is the signal to go on. For stop, the officer holds a hand upright above head height with the palm towards you.
 
 - id: Q0207
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -141,29 +141,29 @@
 
 - id: Q0208
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2, rule annex 6]
+  source: [rule annex 2, act 5(1)]
   text:
-    ko: 비보호좌회전 표지가 있고 화살표 신호가 없는 교차로에서 좌회전할 수 있는 때는?
-    en: An intersection has an unprotected left turn sign and no arrow light. When may you turn left?
+    ko: 자전거 주행 신호등이 없는 교차로에서 차도로 직진하는 자전거가 따라야 하는 신호는?
+    en: An intersection has no bicycle traffic light. Which signal must a cyclist going straight on along the carriageway obey?
   options:
-    - ko: 녹색 등화이고 마주 오는 차에 방해가 되지 않을 때
-      en: On green, when you will not obstruct oncoming traffic
+    - ko: 차량 신호등
+      en: The lights for vehicles
       correct: true
-    - ko: 적색 등화이고 교차하는 도로에 차가 없을 때
-      en: On red, when there is no traffic on the cross road
-    - ko: 신호의 색과 관계없이 마주 오는 차가 없을 때
-      en: On any colour, when there is no oncoming traffic
-    - ko: 녹색 등화이고 마주 오는 차보다 먼저 방향지시등을 켰을 때
-      en: On green, when you have signalled before oncoming traffic arrives
+    - ko: 나란히 있는 횡단보도의 보행 신호등
+      en: The pedestrian light on the crossing alongside
+    - ko: 차량 신호등과 보행 신호등 중 먼저 녹색이 되는 것
+      en: Whichever of the vehicle and pedestrian lights goes green first
+    - ko: 따라야 하는 신호등이 없다.
+      en: None of the lights applies to a cyclist
   explanation:
-    ko: 비보호좌회전은 녹색 등화에서 반대 방향의 차를 방해하지 않을 때 할 수 있습니다. 적색 등화에서 좌회전하면 다른 차가 없어도 신호 위반입니다.
-    en: An unprotected left turn is allowed on a green light, provided you do not obstruct oncoming traffic. Turning left on red is a signal offence even when the road is empty.
+    ko: 자전거 주행 신호등이 없는 곳에서 주행하는 자전거와 개인형 이동장치는 차량 신호등을 따라야 합니다. 탄 채로 보행 신호등을 따르는 것은 자전거 횡단 신호등이 없는 자전거횡단도를 건널 때입니다.
+    en: Where there is no bicycle traffic light, riders of bicycles and personal mobility devices obey the lights for vehicles. They follow the pedestrian light when riding over a cycle crossing that has no light of its own.
 
 - id: Q0209
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [rule annex 2, rule annex 5]
   text:
-    ko: 사색 신호등에 적색 등화와 왼쪽 녹색 화살표가 함께 켜져 있다. 옳은 설명은?
+    ko: 4색 신호등에 적색 등화와 왼쪽 녹색 화살표가 함께 켜져 있다. 옳은 설명은?
     en: A four-lamp signal shows a red light together with a green left arrow. What does it mean?
   options:
     - ko: 좌회전과 직진을 모두 할 수 있다.
@@ -186,7 +186,7 @@
     ko: 화살표 신호의 뜻으로 옳은 것 2가지는?
     en: Which two meanings of arrow signals are correct?
   options:
-    - ko: "황색 화살표: 정지선 앞의 차도 서둘러 그 방향으로 진행한다."
+    - ko: "황색 화살표: 정지선에 가까우면 서둘러 그 방향으로 진행한다."
       en: "Steady amber arrow: hurry through that way if you are nearing the line."
     - ko: "적색 화살표: 그 방향으로 가려는 차는 정지해야 한다."
       en: "Steady red arrow: traffic going that way must stop."
@@ -237,14 +237,14 @@
     - ko: 적색, 황색, 녹색, 녹색 화살표
       en: Red, amber, green, green arrow
   explanation:
-    ko: 가로형 사색 신호등은 왼쪽부터 적색, 황색, 녹색 화살표, 녹색의 순서입니다. 녹색 화살표는 맨 끝이 아니라 황색과 녹색 사이에 있습니다.
+    ko: 가로형 4색 신호등은 왼쪽부터 적색, 황색, 녹색 화살표, 녹색의 순서입니다. 녹색 화살표는 맨 끝이 아니라 황색과 녹색 사이에 있습니다.
     en: A horizontal four-lamp signal reads red, amber, green arrow, green from the left. The arrow sits between amber and green, not at either end.
 
 - id: Q0213
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [rule annex 2]
   text:
-    ko: 중앙버스전용차로에 버스 신호등이 따로 설치된 교차로이다. 버스 신호등은 녹색, 일반 차량 신호등은 적색일 때 일반 차로에서 직진하려는 차는?
+    ko: 중앙버스전용차로에 버스 신호등이 따로 설치된 교차로이다. 버스 신호등은 녹색, 일반 차량 신호등은 적색일 때 일반 차로에서 직진하려는 운전자의 행동으로 옳은 것은?
     en: A central bus lane has its own bus signal. It shows green while the main light is red. You are going straight on in an ordinary lane. What must you do?
   options:
     - ko: 버스 신호등에 따라 버스와 나란히 직진한다.
@@ -328,12 +328,12 @@
     ko: 교차로에서 우회전하는 방법으로 옳은 것 2가지는?
     en: Which two are correct when turning right at an intersection?
   options:
-    - ko: 미리 도로의 우측 가장자리로 서행하면서 돈다.
+    - ko: 미리 도로의 우측 가장자리를 서행하면서 우회전한다.
       en: Move to the right-hand edge in advance and turn slowly.
       correct: true
-    - ko: 우측 차로가 밀리면 그 왼쪽 차로에서 크게 돈다.
+    - ko: 우측 차로가 밀리면 그 왼쪽 차로에서 우회전한다.
       en: Swing round from the next lane if the right-hand lane is queuing.
-    - ko: 녹색 신호에서는 속도를 줄이지 않고 돈다.
+    - ko: 녹색 신호에서는 속도를 줄이지 않고 우회전한다.
       en: Keep your speed through the turn if the light is green.
     - ko: 신호에 따라 정지하거나 진행하는 자전거에 주의한다.
       en: Watch for cyclists who are waiting or moving with the signal.
@@ -344,43 +344,43 @@
 
 - id: Q0218
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 25(2), act 25(3)]
+  source: [act 25(2)]
   text:
-    ko: 자동차나 원동기장치자전거가 교차로에서 좌회전하는 원칙적인 방법은? (개인형 이동장치와 따로 지정된 곳은 제외)
-    en: Unless the police have designated otherwise, how must a car or a moped (other than a personal mobility device) turn left at an intersection?
+    ko: 자동차나 원동기장치자전거(개인형 이동장치 제외)가 교차로의 중심 바깥쪽을 통과하여 좌회전할 수 있는 경우는?
+    en: When may a car or a moped (other than a personal mobility device) pass outside the centre of an intersection to turn left?
   options:
-    - ko: 중앙선을 따라 서행하며 교차로 중심 안쪽으로 돈다.
-      en: Approach slowly along the centre line and pass inside the centre point.
+    - ko: 시·도경찰청장이 필요하다고 인정하여 지정한 곳인 경우
+      en: Where the provincial police commissioner has designated it
       correct: true
-    - ko: 우측 가장자리로 서행하며 교차로 가장자리를 따라 돈다.
-      en: Approach slowly on the right and follow the edge of the intersection.
-    - ko: 교차로 직전에 중앙선을 넘어 가장 짧은 거리로 돈다.
-      en: Cross the centre line just before the intersection to cut the corner.
-    - ko: 중앙선을 따라 서행하며 교차로 중심 바깥쪽으로 돈다.
-      en: Approach slowly along the centre line and pass outside the centre point.
+    - ko: 신호기가 없는 교차로인 경우
+      en: Wherever the intersection has no traffic lights
+    - ko: 좌회전 차로가 밀려 직진 차로에서 좌회전하려는 경우
+      en: When the left-turn lane is queuing and you turn from the next lane
+    - ko: 비보호좌회전 표지가 있는 교차로인 경우
+      en: Wherever there is an unprotected left turn sign
   explanation:
-    ko: 좌회전은 미리 중앙선을 따라 서행하면서 교차로의 중심 안쪽을 이용합니다. 중심 바깥쪽은 시·도경찰청장이 지정한 곳에서 이용할 수 있고, 가장자리를 따라 도는 것은 자전거 등의 방법입니다.
-    en: To turn left, approach slowly along the centre line and pass inside the centre of the intersection. Passing outside it is for designated places, and following the edge is the method for bicycles and personal mobility devices.
+    ko: 좌회전은 미리 중앙선을 따라 서행하면서 교차로의 중심 안쪽을 이용하는 것이 원칙입니다. 중심 바깥쪽은 시·도경찰청장이 교차로의 상황에 따라 지정한 곳에서 통과할 수 있으며, 신호의 유무나 정체는 예외 사유가 아닙니다.
+    en: The rule is to approach slowly along the centre line and pass inside the centre of the intersection. You may pass outside it where the city or provincial police commissioner has so designated. The type of signal or a queue makes no exception.
 
 - id: Q0219
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 25(5)]
+  source: [act 25(5), decree annex 8]
   text:
-    ko: 신호는 녹색이지만 교차로 건너편이 막혀 있어, 들어가면 교차로 안에 멈추어 다른 차를 방해할 것 같다. 옳은 행동은?
-    en: The light is green, but the road beyond is jammed and you would end up blocking the intersection. What must you do?
+    ko: 녹색 신호에 앞이 막힌 교차로에 들어가 다른 차의 통행을 방해하였다(꼬리물기). 범칙금이 옳게 짝지어진 것은? (개인형 이동장치는 제외)
+    en: What are the on-the-spot fines for entering a jammed intersection on green and blocking other traffic? (Leave aside personal mobility devices.)
   options:
-    - ko: 비상점멸등을 켜고 교차로 가운데에서 기다린다.
-      en: Wait in the middle with your hazard lights on.
-    - ko: 녹색 신호이므로 앞차에 바짝 붙어 교차로에 들어간다.
-      en: Enter close behind the vehicle ahead, as the light is green.
-    - ko: 빠져나갈 공간이 생길 때까지 정지선 앞에서 기다린다.
-      en: Wait behind the stop line until there is room to get across.
+    - ko: 승용자동차 2만 원, 원동기장치자전거 1만 원
+      en: Car 20,000 won, moped 10,000 won
+    - ko: 승용자동차 3만 원, 원동기장치자전거 2만 원
+      en: Car 30,000 won, moped 20,000 won
+    - ko: 승용자동차 4만 원, 원동기장치자전거 3만 원
+      en: Car 40,000 won, moped 30,000 won
       correct: true
-    - ko: 정지선을 넘어 교차로 입구까지 나아가서 기다린다.
-      en: Move past the stop line and wait at the mouth of the intersection.
+    - ko: 승용자동차 6만 원, 원동기장치자전거 4만 원
+      en: Car 60,000 won, moped 40,000 won
   explanation:
-    ko: 앞의 상황 때문에 교차로 안에 멈추어 다른 차를 방해할 우려가 있으면 녹색 신호라도 들어가서는 안 됩니다. 정지선이 있는 곳에서는 정지선을 넘은 부분부터 교차로로 봅니다.
-    en: Even on green, you must not enter if the traffic ahead would leave you stopped in the intersection and in the way of others. For this rule, everything beyond the stop line counts as the intersection.
+    ko: 교차로 안에 멈추어 다른 차를 방해할 우려가 있는데도 들어가면 교차로 통행방법 위반이며, 범칙금은 승용자동차 4만 원, 원동기장치자전거 3만 원입니다. 6만 원과 4만 원은 신호 위반의 금액입니다.
+    en: Entering when you are likely to be left blocking the intersection breaks the intersection rules, and costs 40,000 won in a car and 30,000 won on a moped. The fines of 60,000 and 40,000 won are for disobeying a signal.
 
 - id: Q0220
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -404,43 +404,43 @@
 
 - id: Q0221
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 25(6)]
+  source: [act 2]
   text:
-    ko: 신호기가 없는 교차로에서 내가 가는 도로에만 양보 표지가 있다. 교차하는 도로의 왼쪽에서 차가 동시에 다가올 때 옳은 행동은?
-    en: At an intersection with no lights, only your road has a give-way sign. A vehicle is arriving from your left at the same moment. What must you do?
+    ko: 도로교통법상 교차로에 관한 설명으로 옳은 것은?
+    en: Which is true of an intersection as the Road Traffic Act defines it?
   options:
-    - ko: 내가 직진한다면 그 차보다 먼저 진입한다.
-      en: Go first if you are heading straight on.
-    - ko: 그 차의 진행을 방해하지 않도록 양보한다.
-      en: Give way so that you do not obstruct it.
+    - ko: T자 모양으로 도로가 만나는 곳은 교차로가 아니다.
+      en: A place where roads meet in a T shape is not an intersection.
+    - ko: 보도가 있는 도로에서는 차도가 교차하는 부분을 말한다.
+      en: On roads with pavements, it is where the carriageways meet.
       correct: true
-    - ko: 내가 우측 도로의 차이므로 먼저 진입한다.
-      en: Go first, because you are on its right.
-    - ko: 전조등으로 신호한 뒤 서행하며 먼저 진입한다.
-      en: Flash your headlights and go first, slowly.
+    - ko: 신호기나 정지선이 설치된 곳이어야 교차로에 해당한다.
+      en: A junction is an intersection only if it has lights or a stop line.
+    - ko: 교차하는 도로의 모퉁이로부터 5미터 이내를 모두 포함한다.
+      en: It takes in everything within 5 metres of the road corners.
   explanation:
-    ko: 일시정지나 양보 표지가 있는 교차로에 들어갈 때에는 다른 차의 진행을 방해하지 않도록 일시정지하거나 양보해야 합니다. 양보 표지가 있는 쪽은 우측 도로에 있거나 직진한다는 이유로 먼저 갈 수 없습니다.
-    en: Where a stop or give-way sign faces you at an uncontrolled intersection, you must stop or give way so as not to obstruct other vehicles. Being on the right or going straight on does not override the sign.
+    ko: 교차로는 십자로, T자로 등 둘 이상의 도로가 교차하는 부분이며, 보도와 차도가 구분된 도로에서는 차도가 교차하는 부분을 말합니다. 신호기나 정지선이 없어도 교차로입니다.
+    en: An intersection is where two or more roads meet, whether as a crossroads, a T or otherwise, and on roads with pavements it means the carriageways alone. It needs no lights or stop line to be one.
 
 - id: Q0222
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 26(1)]
+  source: [rule 7(3)]
   text:
-    ko: 교통정리가 없는 교차로에 직진으로 들어가려는데, 다른 차가 이미 교차로 안에서 좌회전하고 있다. 옳은 행동은?
-    en: You are about to go straight across an uncontrolled intersection. Another vehicle is already in it, turning left. What must you do?
+    ko: 신호등의 성능 기준상 등화의 밝기는 낮에 몇 미터 앞쪽에서 식별할 수 있어야 하는가?
+    en: From what distance does the legal standard require a traffic light to be distinguishable in daytime?
   options:
-    - ko: 직진이 좌회전보다 우선이므로 먼저 통과한다.
-      en: Go first, because going straight on outranks turning left.
-    - ko: 내 도로의 폭이 더 넓다면 먼저 통과한다.
-      en: Go first if yours is the wider road.
-    - ko: 그 차가 왼쪽 도로에서 왔다면 먼저 통과한다.
-      en: Go first if it came from the road on your left.
-    - ko: 이미 교차로에 들어가 있는 그 차에 진로를 양보한다.
-      en: Give way to it, because it is already in the intersection.
+    - ko: 50미터
+      en: 50 metres
+    - ko: 80미터
+      en: 80 metres
+    - ko: 100미터
+      en: 100 metres
+    - ko: 150미터
+      en: 150 metres
       correct: true
   explanation:
-    ko: 교통정리가 없는 교차로에서는 이미 들어가 있는 차에 진로를 양보해야 합니다. 직진, 우측 도로, 넓은 도로의 우선권은 이미 들어가 있는 차에는 내세울 수 없습니다.
-    en: At an uncontrolled intersection, give way to a vehicle that has already entered. Going straight on, coming from its right or being on the wider road does not let you push in front of it.
+    ko: 신호등의 등화는 낮에 150미터 앞쪽에서 식별할 수 있어야 하므로 100미터에서만 보이는 밝기로는 부족합니다. 또한 빛이 사방으로 각각 45도 이상 퍼져야 하고, 햇빛이나 주위의 다른 빛에 표시가 방해받지 않아야 합니다.
+    en: A traffic light must be bright enough to make out from 150 metres by day, so 100 metres is not enough. Its light must also spread at least 45 degrees in each direction and not be washed out by sunlight or other lights.
 
 - id: Q0223
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -471,8 +471,8 @@
   options:
     - ko: 경음기를 울려 진입을 알린다.
       en: Sound the horn to announce that you are entering.
-    - ko: 넓은 도로의 차보다 먼저 앞부분을 들이민다.
-      en: Get your front end in ahead of vehicles on the wider road.
+    - ko: 넓은 도로의 차가 왼쪽에서 오면 먼저 진입한다.
+      en: Go first if the vehicle on the wider road comes from your left.
     - ko: 서행한다.
       en: Drive slowly.
       correct: true
@@ -480,8 +480,8 @@
       en: Give way to vehicles about to enter from the wider road.
       correct: true
   explanation:
-    ko: 교차하는 도로가 더 넓으면 서행하고, 넓은 도로에서 교차로에 들어가려는 차에 진로를 양보해야 합니다. 경음기를 울릴 의무는 없으며, 서둘러 앞부분을 들이미는 것은 양보 의무 위반입니다.
-    en: If the cross road is wider than yours, drive slowly and give way to vehicles about to enter from it. There is no duty to sound the horn, and nosing in ahead of them is a failure to give way.
+    ko: 교차하는 도로가 더 넓으면 서행하고, 넓은 도로에서 교차로에 들어가려는 차에 진로를 양보해야 합니다. 경음기를 울릴 의무는 없으며, 넓은 도로의 차가 왼쪽에서 오더라도 양보해야 합니다.
+    en: If the cross road is wider than yours, drive slowly and give way to vehicles about to enter from it. There is no duty to sound the horn, and you must give way even to those coming from your left.
 
 - id: Q0225
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -527,23 +527,23 @@
 
 - id: Q0227
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 25-2(2)]
+  source: [decree annex 2]
   text:
-    ko: 회전교차로에서 진입하려는 차와 이미 돌고 있는 차의 우선순위로 옳은 것은?
-    en: "Who has priority at a roundabout: a vehicle about to enter, or one already going round?"
+    ko: 일반도로에서 30미터 이상 앞에서부터가 아니라 그 행위를 하려는 때에 신호를 하도록 정해진 경우는?
+    en: On an ordinary road, for which manoeuvre is the signal due when you are about to make it, and not at least 30 metres beforehand?
   options:
-    - ko: 이미 돌고 있는 차가 우선한다.
-      en: The one already going round
+    - ko: 회전교차로에서 진출할 때
+      en: Leaving a roundabout
       correct: true
-    - ko: 방향지시등을 먼저 켠 차가 우선한다.
-      en: Whichever signalled first
-    - ko: 우측에서 들어오는 진입 차가 우선한다.
-      en: The entering one, because it comes from the right
-    - ko: 진입로가 더 넓으면 진입 차가 우선한다.
-      en: The entering one, if its road is the wider
+    - ko: 회전교차로에 진입할 때
+      en: Entering a roundabout
+    - ko: 유턴할 때
+      en: Making a U-turn
+    - ko: 오른쪽 차로로 진로를 바꿀 때
+      en: Moving into the lane on your right
   explanation:
-    ko: 회전교차로에 들어가려는 차는 이미 진행하고 있는 차에 진로를 양보해야 합니다. 일반 교차로의 우측 도로 우선이나 넓은 도로 우선을 내세울 수 없습니다.
-    en: A driver entering a roundabout must give way to vehicles already on it. The rules for ordinary intersections about traffic from the right or from a wider road do not change this.
+    ko: 회전교차로에서 진출할 때와 정지, 서행, 후진할 때에는 그 행위를 하려는 때에 신호합니다. 회전교차로 진입, 유턴과 진로 변경은 그 지점에 이르기 전 30미터 이상의 지점에서 신호해야 합니다.
+    en: You signal as you are about to leave a roundabout, stop, slow down or reverse. Entering a roundabout, making a U-turn and changing lanes need a signal at least 30 metres beforehand.
 
 - id: Q0228
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -750,23 +750,23 @@
 
 - id: Q0238
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 31(2), act 31(1)]
+  source: [act 68(1), act 149]
   text:
-    ko: 신호기와 표지가 없고 건물에 가려 좌우를 확인할 수 없는 교차로에 들어가는 방법으로 옳은 것은?
-    en: Buildings block your view to both sides at an intersection with no lights or signs. How must you enter it?
+    ko: 교차로의 신호기를 함부로 조작한 사람의 법정형은? (그로 인한 교통 위험은 생기지 않았다)
+    en: Someone tampers with the traffic lights at an intersection, but no traffic danger results. What penalty does the law set?
   options:
-    - ko: 경음기를 울리고 반응이 없으면 그대로 들어간다.
-      en: Sound the horn and carry on if nobody responds.
-    - ko: 내 도로가 더 넓으면 속도를 유지한다.
-      en: Keep your speed if yours is the wider road.
-    - ko: 일시정지하여 안전을 확인한 후 들어간다.
-      en: Come to a full stop and check that it is safe before entering.
+    - ko: 20만 원 이하의 벌금이나 구류 또는 과료
+      en: A criminal fine of up to 200,000 won, or detention
+    - ko: 1년 이하의 징역이나 300만 원 이하의 벌금
+      en: Up to 1 year in prison or a fine of up to 3 million won
+    - ko: 3년 이하의 징역이나 700만 원 이하의 벌금
+      en: Up to 3 years in prison or a fine of up to 7 million won
       correct: true
-    - ko: 즉시 멈출 수 있는 속도로 계속 서행한다.
-      en: Keep rolling, slowly enough to stop at once.
+    - ko: 5년 이하의 징역이나 1천500만 원 이하의 벌금
+      en: Up to 5 years in prison or a fine of up to 15 million won
   explanation:
-    ko: 교통정리가 없는 교차로에서는 서행이 기본이지만, 좌우를 확인할 수 없거나 교통이 빈번하면 일시정지해야 합니다. 내 도로가 더 넓어도 마찬가지입니다.
-    en: Driving slowly is the basic rule at an uncontrolled intersection, but you must come to a full stop if you cannot see to the sides or it is busy. This holds even on the wider road.
+    ko: 함부로 신호기를 조작하거나 교통안전시설을 철거·이전·손괴하면 3년 이하의 징역이나 700만 원 이하의 벌금에 처합니다. 5년 이하의 징역이나 1천500만 원 이하의 벌금은 그 때문에 도로에서 교통 위험을 일으킨 경우의 형입니다.
+    en: Tampering with traffic lights, or removing, moving or damaging traffic safety equipment, carries up to 3 years in prison or a fine of up to 7 million won. This rises to 5 years or 15 million won if it causes danger on the road.
 
 - id: Q0239
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -775,7 +775,7 @@
     ko: 길가의 건물 주차장에서 나와 도로에 들어가려 한다. 보도는 없다. 옳은 방법은?
     en: You are leaving a roadside car park to join a road that has no pavement. What must you do?
   options:
-    - ko: 출차 경보등이 울리면 우선권이 있으므로 바로 나간다.
+    - ko: 출차 경보등이 켜지면 우선권이 있으므로 바로 나간다.
       en: Drive straight out, as the exit warning light gives you priority.
     - ko: 도로의 차와 속도를 맞추도록 가속하며 들어간다.
       en: Accelerate out to match the speed of the traffic.
@@ -810,23 +810,23 @@
 
 - id: Q0241
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2]
+  source: [decree annex 8]
   text:
-    ko: 직진·우회전 겸용 차로의 맨 앞에서 직진하려고 적색 신호를 기다리는데, 우회전하려는 뒤차가 경음기를 울린다. 옳은 행동은?
-    en: You are first in a lane for both straight-on and right-turning traffic, waiting at a red light to go straight on. A driver behind sounds the horn to turn right. What should you do?
+    ko: 보호구역이 아닌 곳에서 같은 차종을 기준으로 범칙금이 신호 위반과 같은 것은?
+    en: Outside any protection zone, which offence carries the same on-the-spot fine as running a red light in the same vehicle?
   options:
-    - ko: 교차로 안으로 조금 들어가 길을 터 준다.
-      en: Edge into the intersection to let the driver by.
-    - ko: 좌우에 차가 없으면 직진하여 차로를 비운다.
-      en: Go straight on to clear the lane if nothing is coming.
-    - ko: 정지선을 넘어 횡단보도 위로 비켜 준다.
-      en: Move forward onto the crossing to make room.
-    - ko: 정지선을 넘지 않고 그 자리에서 녹색 신호를 기다린다.
-      en: Stay where you are behind the stop line and wait for the green light.
+    - ko: 방향지시등을 켜지 않고 좌회전한 경우
+      en: Turning left without giving a signal
+    - ko: 교통정리가 없는 교차로에서 양보하지 않은 경우
+      en: Failing to give way at an uncontrolled intersection
+    - ko: 교통정리가 없는 교차로에서 서행하지 않은 경우
+      en: Failing to drive slowly at an uncontrolled intersection
+    - ko: 철길 건널목 통과방법을 위반한 경우
+      en: Breaking the rules for level crossings
       correct: true
   explanation:
-    ko: 적색 등화에서 직진할 차는 정지선 직전에 정지해 있어야 합니다. 우회전하려는 뒤차에 길을 내줄 의무는 없고, 비켜 주려고 정지선을 넘는 것도 신호에 어긋납니다.
-    en: On red, a vehicle going straight on must stay behind the stop line. You have no duty to make room for a right-turner behind, and crossing the line to do so disobeys the signal.
+    ko: 철길 건널목 통과방법 위반의 범칙금은 신호 위반과 같이 승용자동차 6만 원, 이륜자동차 4만 원입니다. 승용자동차를 기준으로 교차로 양보운전 위반은 4만 원, 서행 의무 위반과 방향 전환 신호 불이행은 3만 원입니다.
+    en: Breaking the level crossing rules costs the same as disobeying a signal, which is 60,000 won in a car and 40,000 won on a motorcycle. In a car, failing to give way at an intersection costs 40,000 won, and failing to slow or to signal costs 30,000 won.
 
 - id: Q0242
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
