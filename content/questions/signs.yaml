@@ -4,8 +4,8 @@
   picture:
     file: sign-106.svg
     alt:
-      ko: 빨간 테두리의 노란 삼각형 안에 끝이 뾰족한 굵은 세로선과 가는 가로선이 교차하고, 세로선에 두 글자가 적혀 있다.
-      en: A yellow triangle with a red border, showing a thick pointed upright bar with two Korean syllables on it, crossed by a thin bar.
+      ko: 빨간 테두리의 노란 삼각형 안에 끝이 뾰족한 굵은 세로선과 가는 가로선이 교차하고, 세로선에 ‘우선’이라고 적혀 있다.
+      en: A yellow triangle with a red border, showing a thick pointed upright bar with the Korean word “우선” on it, crossed by a thin bar.
   text:
     ko: 다음 안전표지에 대한 설명으로 옳은 것은?
     en: Which statement about this sign is correct?
@@ -108,18 +108,18 @@
       ko: 빨간 테두리의 노란 삼각형 안에 아래를 향한 왼쪽 화살표와 위를 향한 오른쪽 화살표가 나란히 있다.
       en: A yellow triangle with a red border, showing two straight arrows side by side, the left pointing down and the right pointing up.
   text:
-    ko: 다음 안전표지가 설치되는 곳으로 옳은 것은?
-    en: Where is this sign put up?
+    ko: 다음 안전표지가 미리 알리는 곳은?
+    en: What does this sign warn of ahead?
   options:
-    - ko: 2방향 통행 도로가 일방통행 도로로 이어지는 곳
-      en: Where a two-way road becomes one-way
+    - ko: 2방향 통행이 끝나고 일방통행이 시작되는 곳
+      en: A two-way road becomes one-way.
     - ko: 중앙분리대가 시작되는 곳
-      en: Where a central reservation begins
-    - ko: 일방통행 도로가 2방향 통행 도로로 이어지는 곳
-      en: Where a one-way road becomes two-way
+      en: A central reservation begins.
+    - ko: 일방통행이 끝나고 2방향 통행이 시작되는 곳
+      en: A one-way road becomes two-way.
       correct: true
     - ko: 도로가 좁아 한 대씩 교대로 통행하는 곳
-      en: Where vehicles take turns on a narrow stretch
+      en: Vehicles take turns on a narrow stretch.
   explanation:
     ko: 2방향통행표지는 일방통행 도로가 2방향 통행 도로로 이어지는 지점에 설치하여 마주 오는 차가 있음을 알립니다. 중앙분리대시작표지에는 두 화살표 사이에 분리대 모양이 함께 그려져 있습니다.
     en: The two-way traffic sign stands where a one-way road joins a two-way road, so expect oncoming vehicles. The sign for the start of a central reservation also shows an island between the arrows.
@@ -484,8 +484,8 @@
       ko: 빨간 테두리의 흰 원 안에 빨간 X자와 ‘통행금지’라는 글자가 있다.
       en: A white circle with a red border, showing a red X and the Korean word “통행금지”.
   text:
-    ko: 보조표지 없이 설치된 다음 안전표지가 통행을 금지하는 대상은?
-    en: This sign has no plate under it. Who does it keep out?
+    ko: 다음 안전표지가 통행을 금지하는 대상은? (따로 정한 예외는 없다)
+    en: No exceptions are posted with this sign. Who does it keep out?
   options:
     - ko: 보행자를 제외한 모든 차마
       en: All vehicles, but not pedestrians
@@ -560,8 +560,8 @@
       ko: 빨간 원 가운데의 흰 가로띠에 ‘진입금지’라고 적혀 있다.
       en: A red circle with a white horizontal bar bearing the Korean word “진입금지”.
   text:
-    ko: 보조표지 없이 설치된 다음 안전표지에 대한 설명으로 옳은 것 2가지는?
-    en: This sign has no plate under it. Which two statements are correct?
+    ko: 다음 안전표지에 대한 설명으로 옳은 것 2가지는? (따로 정한 예외는 없다)
+    en: No exceptions are posted with this sign. Which two statements are correct?
   options:
     - ko: 원동기장치자전거를 타고 들어갈 수 없다.
       en: You may not ride a moped past it.
@@ -636,8 +636,8 @@
       ko: 빨간 테두리의 파란 원 안에 빨간 X자와 ‘주정차금지’라는 글자가 있다.
       en: A blue circle with a red border, a red X and the Korean word “주정차금지”.
   text:
-    ko: 보조표지 없이 다음 안전표지가 설치된 곳에서 차를 세울 수 있는 경우 2가지는?
-    en: This sign has no plate under it. In which two cases may you stop here?
+    ko: 다음 안전표지가 있는 곳에서 차를 세울 수 있는 경우 2가지는? (따로 허용된 시간이나 차종은 없다)
+    en: This sign applies at all hours and to all vehicles. In which two cases may you still stop here?
   options:
     - ko: 비상점멸등을 켜고 동승자를 내려 주는 경우
       en: You drop off a passenger with hazard lights on
@@ -1545,8 +1545,8 @@
   picture:
     file: marking-516-3.svg
     alt:
-      ko: 보도 옆 도로 가장자리에 빨간 실선이 두 줄 있다.
-      en: Two solid red lines run along the edge of the road beside the pavement.
+      ko: 연석이 없는 도로의 가장자리에 빨간 실선이 두 줄 있다.
+      en: Two solid red lines run along the edge of a road that has no kerb.
   text:
     ko: 다음 적색 노면표시에 대한 설명으로 옳은 것 2가지는?
     en: Which two statements about these red lines are correct?
