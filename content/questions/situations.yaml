@@ -30,14 +30,14 @@
   picture:
     file: road-right-turn-signal.svg
     alt:
-      ko: 교차로의 전방 신호는 녹색이다. 오른쪽 보도의 세로형 우회전 신호등에는 적색 화살표가 켜져 있다. 내 차(파란색)는 오른쪽 차로의 정지선 앞에 있고, 다른 차와 보행자는 없다.
-      en: A crossroads where the main light is green. An upright right-turn signal on the right shows a red arrow. Your vehicle (blue) is before the stop line in the right-hand lane. There are no other vehicles or pedestrians.
+      ko: 교차로의 전방 신호는 녹색이다. 오른쪽 보도의 세로형 우회전 신호등에는 적색 등화가 켜져 있다. 내 차(파란색)는 오른쪽 차로의 정지선 앞에 있고, 다른 차와 보행자는 없다.
+      en: A crossroads where the main light is green. An upright right-turn signal on the right shows red. Your vehicle (blue) is before the stop line in the right-hand lane. There are no other vehicles or pedestrians.
   text:
     ko: 그림에서 우회전하려는 내 차(파란색)의 통행 방법으로 옳은 것은?
     en: Your vehicle (blue) is to turn right here. What must you do?
   options:
     - ko: 정지선 앞에 정지하여 우회전 신호가 녹색이 될 때까지 기다린다.
-      en: Stay behind the stop line until the right-turn arrow is green.
+      en: Stay behind the stop line until the right-turn signal is green.
       correct: true
     - ko: 전방 신호가 녹색이므로 서행하며 우회전한다.
       en: Turn slowly, because the main light is green.
@@ -46,8 +46,8 @@
     - ko: 교차로 안으로 들어가 오른쪽 횡단보도 앞에서 기다린다.
       en: Move in and wait just before the crossing on the right.
   explanation:
-    ko: 우회전 신호등이 있으면 우회전하려는 차는 다른 신호등과 관계없이 그 신호를 따라야 합니다. 적색 화살표에서는 정지선 앞에 정지해야 하며, 일시정지 후 우회전하는 것도 허용되지 않습니다.
-    en: Where there is a right-turn signal, turning traffic obeys it whatever the other lights show. On its red arrow you must stay behind the stop line. Stopping briefly and then turning is not allowed.
+    ko: 우회전 신호등이 있으면 우회전하려는 차는 다른 신호등과 관계없이 그 신호를 따라야 합니다. 그 신호가 적색이면 정지선 앞에 정지해야 하며, 일시정지 후 우회전하는 것도 허용되지 않습니다.
+    en: Where there is a right-turn signal, turning traffic obeys it whatever the other lights show. While it is red you must stay behind the stop line. Stopping briefly and then turning is not allowed.
 
 - id: Q0503
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -76,29 +76,29 @@
 
 - id: Q0504
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 2, rule annex 6]
+  source: [act 27(1), act 27(2), rule annex 2, rule annex 6]
   picture:
     file: road-unprotected-left.svg
     alt:
-      ko: 전방의 삼색 신호등은 녹색이고, 옆에 왼쪽 화살표와 '비보호'가 적힌 파란 표지가 있다. 내 차(파란색)는 1차로에서 좌회전하려 하고, 맞은편에서 A가 직진해 교차로로 들어오고 있다.
-      en: A three-lamp signal shows green. Beside it is a blue sign with a left arrow and the word 비보호 (unprotected). Your vehicle (blue) is in lane 1 to turn left. Oncoming car A is driving straight into the intersection.
+      ko: 전방의 삼색 신호등은 녹색이고, 옆에 왼쪽 화살표와 '비보호'가 적힌 파란 표지가 있다. 내 차(파란색)는 1차로에서 좌회전하려 한다. 맞은편에서 A가 직진해 오고, 왼쪽 도로의 횡단보도를 보행자 B가 건너고 있다.
+      en: A three-lamp signal shows green, beside a blue sign with a left arrow and the word 비보호 (unprotected). Your vehicle (blue) is in lane 1 to turn left. Oncoming car A is driving straight on, and pedestrian B is on the crossing over the road to the left.
   text:
-    ko: 그림에서 내 차(파란색)가 좌회전하려 한다. 옳은 것 2가지는?
-    en: Your vehicle (blue) is to turn left here. Which two statements are correct?
+    ko: B는 보행 신호에 따라 건너고 있다. 좌회전하려는 내 차(파란색)의 판단으로 옳은 것 2가지는?
+    en: B is crossing on a green pedestrian light, and your vehicle (blue) is to turn left. Which two judgements are correct?
   options:
-    - ko: 지금의 녹색 신호에 좌회전할 수 있다.
-      en: You may turn left on this green light.
+    - ko: B의 횡단을 방해하지 않도록 B를 먼저 보낸다.
+      en: You must let B cross first.
       correct: true
-    - ko: 적색 신호로 바뀌어 맞은편 차가 멈추면 좌회전할 수 있다.
-      en: You may turn once the light is red and oncoming traffic stops.
-    - ko: 녹색 화살표 신호가 켜져야 좌회전할 수 있다.
-      en: You may not turn until a green arrow lights up.
-    - ko: A의 진행을 방해하지 않도록 A를 먼저 보낸다.
-      en: You must let A pass so as not to obstruct it.
+    - ko: 녹색 신호에 좌회전하는 내 차가 B보다 우선한다.
+      en: Your green light gives you priority over B.
+    - ko: A만 지나가면 서행하며 B의 앞으로 통과할 수 있다.
+      en: Once A has passed, you may drive slowly through in front of B.
+    - ko: A를 방해할 우려가 있으면 좌회전을 시작하지 않는다.
+      en: You must not start to turn if you might obstruct A.
       correct: true
   explanation:
-    ko: 비보호좌회전 표지가 있는 곳에서는 녹색 신호일 때 맞은편 교통을 방해하지 않고 좌회전할 수 있습니다. 맞은편 차가 멈춘다고 적색 신호에 좌회전하면 신호위반입니다.
-    en: At an unprotected left turn you may turn on the green light, provided you do not obstruct oncoming traffic. Turning on red is a signal offence, even though oncoming traffic has stopped.
+    ko: 비보호좌회전은 녹색 신호에 맞은편 차를 방해하지 않을 때에만 할 수 있습니다. 이때 들어갈 도로의 횡단보도도 보행 신호일 수 있으며, 건너는 보행자가 있으면 그 앞에서 일시정지해야 합니다. 맞은편 차만 보고 돌면 보행자를 놓치기 쉽습니다.
+    en: An unprotected left turn on green is allowed only if you do not obstruct oncoming traffic. The crossing on the road you are entering may be green at the same time, and you must come to a full stop for anyone on it. Watching only for a gap in the traffic makes a pedestrian easy to miss.
 
 - id: Q0505
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -120,7 +120,7 @@
     - ko: 일시정지하여 안전을 확인한 뒤 좌회전한다.
       en: Come to a full stop, check the road and then turn.
     - ko: 교차로 중앙에서 기다리다 황색 신호에 좌회전한다.
-      en: Wait in the middle and turn when the light is yellow.
+      en: Wait in the middle and turn when the light is amber.
   explanation:
     ko: 둥근 녹색 등화는 직진과 우회전만 허용합니다. 비보호좌회전 표지나 표시가 없으므로, 맞은편이 비어 있어도 녹색 화살표가 켜져야 좌회전할 수 있습니다.
     en: A round green light allows only going straight on and turning right. With no unprotected left turn sign or marking, you need the green arrow even when the road is empty.
@@ -157,7 +157,7 @@
     file: road-yellow-light.svg
     alt:
       ko: 전방 신호는 황색이다. 직진하는 A는 교차로 한가운데에 있고, 직진하려는 내 차(파란색)는 정지선보다 한참 뒤에 있다.
-      en: The light is yellow. Car A, going straight on, is in the middle of the intersection. Your vehicle (blue), also going straight on, is still well short of the stop line.
+      en: The light is amber. Car A, going straight on, is in the middle of the intersection. Your vehicle (blue), also going straight on, is still well short of the stop line.
   text:
     ko: 신호가 방금 그림과 같이 바뀌었다. A와 내 차(파란색)의 행동으로 옳은 것 2가지는?
     en: The light has just changed as shown. Which two actions are correct for A and your vehicle (blue)?
@@ -174,7 +174,7 @@
       correct: true
   explanation:
     ko: 황색 신호에서는 정지선 직전에 정지해야 하고, 이미 교차로에 일부라도 진입한 차는 신속히 빠져나가야 합니다. 황색은 적색이 되기 전에 서둘러 통과하라는 신호가 아닙니다.
-    en: On yellow you must stop before the stop line, while a vehicle that is even partly inside the intersection must leave it promptly. Yellow is not a last chance to get through before red.
+    en: On amber you must stop before the stop line, while a vehicle that is even partly inside the intersection must leave it promptly. Amber is not a last chance to get through before red.
 
 - id: Q0508
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -224,7 +224,7 @@
       en: Pass the crossing, then stop and look both ways.
   explanation:
     ko: 적색 점멸 신호에서는 정지선 직전에 일시정지한 후 다른 교통에 주의하며 진행할 수 있습니다. 정지하지 않고 주의하며 진행할 수 있는 것은 황색 점멸 신호입니다.
-    en: A flashing red light means come to a full stop before the stop line, then proceed with care. It is flashing yellow that lets you go on carefully without stopping.
+    en: A flashing red light means come to a full stop before the stop line, then proceed with care. It is flashing amber that lets you go on carefully without stopping.
 
 - id: Q0510
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -433,7 +433,7 @@
     file: road-left-turn-hidden-lane.svg
     alt:
       ko: 황색 등화가 점멸하는 편도 2차로 도로의 교차로. 내 차(파란색)는 1차로에서 좌회전하려 한다. 맞은편 1차로는 밀려 있어 버스 A가 정지선에 서 있고, 맞은편 2차로는 버스 너머에 있다.
-      en: A crossroads with a flashing yellow light and two lanes each way. Your vehicle (blue) is in lane 1 to turn left. Oncoming lane 1 is queued, and bus A has stopped at its line. Oncoming lane 2 lies on the far side of the bus.
+      en: A crossroads with a flashing amber light and two lanes each way. Your vehicle (blue) is in lane 1 to turn left. Oncoming lane 1 is queued, and bus A has stopped at its line. Oncoming lane 2 lies on the far side of the bus.
   text:
     ko: 버스 A가 멈춰 길을 터 주었다. 좌회전하는 내 차(파란색)가 가장 경계해야 할 위험은?
     en: Bus A has stopped and left you a gap. What is the main danger as your vehicle (blue) turns left?
@@ -561,8 +561,8 @@
       ko: 신호등과 표지가 없는 좁은 골목 교차로. 네 모퉁이 모두 건물이 도로 끝까지 들어서 있어 좌우 도로가 가려져 있다. 내 차(파란색)는 직진하려 한다.
       en: A crossroads of narrow lanes with no signals or signs. Buildings stand right up to all four corners and hide the side roads. Your vehicle (blue) is going straight on.
   text:
-    ko: 그림과 같이 건물 사이에 있는 교차로를 지나는 내 차(파란색)의 통행 방법으로 옳은 것은?
-    en: How must your vehicle (blue) go through this intersection between buildings?
+    ko: 건물에 가려 좌우를 확인할 수 없는 그림의 교차로에서 내 차(파란색)의 통행 방법으로 옳은 것은?
+    en: Buildings hide the roads to the left and right. How must your vehicle (blue) go through this intersection?
   options:
     - ko: 일시정지 표지가 없으므로 서행만 하며 통과한다.
       en: Just drive slowly, because there is no stop sign.
@@ -634,7 +634,7 @@
     file: road-roundabout-entry.svg
     alt:
       ko: 회전교차로. 내 차(파란색)는 아래쪽 입구의 점선 앞에 있다. A는 회전차로 안에서 내 왼쪽으로부터 다가오고, B는 오른쪽 도로에서 입구에 다가가고 있다.
-      en: A roundabout. Your vehicle (blue) is at the dashed line of the bottom entrance. Car A is on the roundabout, approaching from your left. Car B is on the road to the right, still short of its entrance.
+      en: A roundabout. Your vehicle (blue) is at the broken line of the bottom entrance. Car A is on the roundabout, approaching from your left. Car B is on the road to the right, still short of its entrance.
   text:
     ko: 그림에서 회전교차로에 들어가려는 내 차(파란색)가 진로를 양보해야 하는 차는?
     en: Your vehicle (blue) is about to enter the roundabout. To whom must you give way?
@@ -684,7 +684,7 @@
     file: road-roundabout-exit.svg
     alt:
       ko: 내 차(파란색)가 회전교차로 안을 돌며 오른쪽 입구 앞을 지나 위쪽 도로로 나가려 한다. A는 오른쪽 입구의 점선 앞에 있다.
-      en: Your vehicle (blue) is on a roundabout, about to pass the right-hand entrance and leave by the top road. Car A is behind the dashed line at that entrance.
+      en: Your vehicle (blue) is on a roundabout, about to pass the right-hand entrance and leave by the top road. Car A is behind the broken line at that entrance.
   text:
     ko: 내 차(파란색)가 화살표를 따라 회전교차로를 빠져나가려 한다. 옳은 것 2가지는?
     en: Your vehicle (blue) is to leave the roundabout along the arrow. Which two statements are correct?
@@ -712,8 +712,8 @@
       ko: 편도 1차로 도로의 신호등 없는 횡단보도. 보행자 A가 왼쪽 보도 끝에서 횡단보도를 향해 발을 내디디려 한다. 내 차(파란색)는 정지선에 다가가고 있다.
       en: A crossing without signals on a road with one lane each way. Pedestrian A is at the left-hand kerb, facing the crossing and about to step onto it. Your vehicle (blue) is approaching the stop line.
   text:
-    ko: 그림의 상황에서 내 차(파란색)의 의무로 옳은 것은?
-    en: What is your vehicle (blue) required to do here?
+    ko: 보행자 A가 길을 건너려 한다. 내 차(파란색)의 의무로 옳은 것은?
+    en: Pedestrian A is about to cross. What is your vehicle (blue) required to do?
   options:
     - ko: A가 아직 보도에 있으므로 서행하며 통과한다.
       en: Drive through slowly, as A is still on the pavement.
@@ -781,7 +781,7 @@
 
 - id: Q0532
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 15-2(3)]
+  source: [act 15-2(2), act 15-2(3), act 13-2(6)]
   picture:
     file: road-bicycle-crossing.svg
     alt:
@@ -991,8 +991,8 @@
       ko: 중앙선이 없는 골목 오른쪽에 차 두 대가 주차되어 있다. 그 사이에서 어린이가 혼자 공을 쫓아 내 차(파란색) 앞의 도로로 나오고 있다.
       en: Two cars are parked on the right of a lane with no centre line. A child, alone, is chasing a ball out from between them into the road ahead of your vehicle (blue).
   text:
-    ko: 어린이 보호구역이 아닌 도로이다. 그림의 상황에서 내 차(파란색)의 의무는?
-    en: This is not a school zone. What is your vehicle (blue) required to do?
+    ko: 어린이 보호구역이 아닌 도로에서 어린이가 공놀이를 하고 있다. 내 차(파란색)의 의무는?
+    en: A child is playing with a ball on this road, which is not in a school zone. What is your vehicle (blue) required to do?
   options:
     - ko: 서행하며 왼쪽으로 피해 간다.
       en: Drive slowly and steer round to the left.
@@ -1040,7 +1040,7 @@
     file: road-cyclist-and-oncoming.svg
     alt:
       ko: 황색 점선 중앙선이 있는 좁은 편도 1차로 도로. 내 차(파란색) 앞 오른쪽에 자전거 A가 가고 있고, 맞은편에서 화물차 B가 가까이 다가온다.
-      en: A narrow road with one lane each way and a dashed yellow centre line. Cyclist A is ahead of your vehicle (blue) on the right. Lorry B is close and coming the other way.
+      en: A narrow road with one lane each way and a broken yellow centre line. Cyclist A is ahead of your vehicle (blue) on the right. Lorry B is close and coming the other way.
   text:
     ko: 내 차(파란색)가 자전거 A를 앞지르려 한다. 옳은 방법은?
     en: Your vehicle (blue) wants to pass cyclist A. What should you do?
@@ -1048,7 +1048,7 @@
     - ko: 중앙선을 넘지 않도록 A에 바짝 붙어 지금 앞지른다.
       en: Pass now, close to A, so as to stay inside the centre line.
     - ko: 점선이므로 중앙선을 넘어 B보다 먼저 앞지른다.
-      en: Cross the dashed line now and get past before B arrives.
+      en: Cross the broken line now and get past before B arrives.
     - ko: 경음기를 울려 A를 도로 밖으로 비키게 한다.
       en: Sound the horn to make A leave the road.
     - ko: B가 지나간 뒤 충분한 간격을 두고 앞지른다.
@@ -1056,7 +1056,7 @@
       correct: true
   explanation:
     ko: 자전거 옆을 지날 때에는 충돌을 피할 수 있는 거리를 확보해야 합니다. 중앙선이 점선이어도 맞은편 교통을 방해할 우려가 있으면 넘을 수 없으므로, 뒤에서 기다렸다가 앞질러야 합니다.
-    en: You must leave enough room to avoid a collision when passing a cyclist. Even a dashed centre line may not be crossed if that could obstruct oncoming traffic, so wait behind until the road is clear.
+    en: You must leave enough room to avoid a collision when passing a cyclist. Even a broken centre line may not be crossed if that could obstruct oncoming traffic, so wait behind until the road is clear.
 
 - id: Q0543
   classes: [C2, C1, LARGE_SPECIAL]
@@ -1067,8 +1067,8 @@
       ko: 중앙선이 없는 좁은 길에서 내 차(파란색)와 화물차 A가 마주 보고 있다. A의 적재함에는 상자가 실려 있다.
       en: Your vehicle (blue) and lorry A face each other on a narrow road with no centre line. A is carrying crates.
   text:
-    ko: 평탄한 좁은 길이다. 내 차(파란색)가 동승자와 짐이 없는 자동차일 때, 옳은 것은?
-    en: The road is level, and your vehicle (blue) is a car with no passengers or load. Who gives way, and how?
+    ko: 평탄한 좁은 길에서 동승자와 짐이 없는 내 차(파란색)가 짐을 실은 A와 마주쳤다. 옳은 것은?
+    en: On this narrow, level road your car (blue), with no passengers or load, meets loaded lorry A. Who gives way, and how?
   options:
     - ko: 내 차가 왼쪽 가장자리로 피해 양보한다.
       en: You do, by pulling over to your left.
@@ -1085,28 +1085,28 @@
 
 - id: Q0544
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 14(5), rule annex 6]
+  source: [rule annex 2, rule annex 6]
   picture:
-    file: road-paired-lane-line.svg
+    file: road-left-turn-waiting-lane.svg
     alt:
-      ko: 같은 방향 두 차로 사이에 백색 실선과 점선이 나란히 있다. 실선은 내 차(파란색)가 있는 1차로 쪽, 점선은 A가 있는 2차로 쪽이다. 두 차는 서로 상대의 차로로 옮기려 한다.
-      en: A solid and a dashed white line run side by side between two lanes. The solid one is on the side of your vehicle (blue) in lane 1, and the dashed one on the side of A in lane 2. Each wants to move into the other lane.
+      ko: 사색 신호등에 둥근 녹색 등화만 켜져 있고 표지는 없다. 내 차(파란색)가 있는 좌회전 차로에서 흰 점선 두 줄이 교차로 안으로 휘어 들어가고, 그 끝에 흰 가로선이 있다. 맞은편 차는 없다.
+      en: A four-lamp signal shows only its round green lamp, and there are no signs. From the left-turn lane, where your vehicle (blue) is, two broken white lines curve into the intersection and end at a solid white bar. Nothing is coming the other way.
   text:
-    ko: 그림의 구간에서 화살표와 같이 진로를 변경할 수 있는 차는?
-    en: On this stretch, who may change lanes as the arrows show?
+    ko: 그림의 신호와 노면표시에서 좌회전하려는 내 차(파란색)의 통행 방법으로 옳은 것은?
+    en: With this signal and these markings, how should your vehicle (blue) turn left?
   options:
-    - ko: 내 차(파란색)만
-      en: Only your vehicle (blue)
-    - ko: A만
-      en: Only A
+    - ko: 맞은편에 차가 없으므로 점선을 따라 지금 좌회전을 마친다.
+      en: Follow the lines and complete the turn now, as nothing is coming.
+    - ko: 점선 끝의 가로선 앞에서 기다리다 녹색 화살표에 좌회전한다.
+      en: Move up to the bar and wait there for the green arrow.
       correct: true
-    - ko: 두 차 모두
-      en: Both vehicles
-    - ko: 두 차 모두 할 수 없다.
-      en: Neither vehicle
+    - ko: 적색 등화만 켜질 때 점선 안으로 들어가 화살표를 기다린다.
+      en: Move in between the lines once only the red light is showing.
+    - ko: 점선 끝의 가로선을 넘어 맞은편 차로 위에서 화살표를 기다린다.
+      en: Pass the bar and wait for the arrow across the oncoming lanes.
   explanation:
-    ko: 실선과 점선이 나란히 있으면 점선 쪽의 차만 진로를 바꿀 수 있습니다. 내 차는 실선 쪽에 있으므로 그 너머에 점선이 있어도 넘을 수 없습니다.
-    en: Where a solid and a dashed line run together, only vehicles on the dashed side may cross. You are on the solid side, so the dashes beyond it do not help you.
+    ko: 교차로 안의 점선과 가로선은 좌회전유도차로 표시로, 좌회전할 차가 녹색 등화 동안 다른 교통을 방해하지 않고 대기하는 곳입니다. 비보호좌회전 표시가 아니므로 좌회전은 녹색 화살표가 켜진 뒤에 합니다. 적색 등화만 켜져 있을 때에는 교차로 앞의 정지선을 넘을 수 없습니다.
+    en: The lines and bar mark a left-turn waiting lane, where you wait during the green light, clear of other traffic. They do not allow an unprotected turn, so you still need the green arrow. While only red shows, you must stay behind the stop line before the intersection.
 
 - id: Q0545
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1166,7 +1166,7 @@
     file: road-bus-lane-turn.svg
     alt:
       ko: 맨 오른쪽 차로는 '버스 전용'이고 경계는 청색 실선이다가 오른쪽 골목 앞에서 청색 점선으로 바뀐다. 그 왼쪽 차로의 내 차(파란색)에서 경로 A는 실선을 넘고, 경로 B는 점선을 넘어 골목으로 들어간다.
-      en: The right-hand lane is marked 버스 전용 (buses only). Its blue boundary is solid, then dashed just before a side road on the right. From your vehicle (blue) in the next lane, path A crosses the solid part. Path B crosses the dashed part and enters the side road.
+      en: The right-hand lane is marked 버스 전용 (buses only). Its blue boundary is solid, then broken just before a side road on the right. From your vehicle (blue) in the next lane, path A crosses the solid part. Path B crosses the broken part and enters the side road.
   text:
     ko: 버스전용차로 운영 시간이다. 전용차로 통행차가 아닌 내 차(파란색)가 오른쪽 길로 들어가려 할 때 허용되는 경로는?
     en: The bus lane is in operation and your vehicle (blue) is not entitled to use it. Which path may you take to reach the side road?
@@ -1182,7 +1182,7 @@
       en: Neither path
   explanation:
     ko: 전용차로를 통행할 수 없는 차도 다른 도로로 드나들기 위해서는 청색 점선을 넘을 수 있습니다. 청색 실선은 우회전을 준비하는 경우에도 넘을 수 없습니다.
-    en: A vehicle that may not use the bus lane can still cross the dashed blue line to turn into or out of another road. The solid blue line may not be crossed, even to get ready for a right turn.
+    en: A vehicle that may not use the bus lane can still cross the broken blue line to turn into or out of another road. The solid blue line may not be crossed, even to get ready for a right turn.
 
 - id: Q0548
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1191,7 +1191,7 @@
     file: road-motorcycle-closing.svg
     alt:
       ko: 편도 2차로 도로의 2차로에서 내 차(파란색)가 화물차 뒤를 가며 왼쪽 방향지시등을 켰다. 차선은 점선이고, 1차로 바로 뒤에서 이륜차 A가 다가온다.
-      en: Your vehicle (blue) is behind a lorry in lane 2, signalling left. The lane line is dashed. Motorcycle A is coming up close behind in lane 1.
+      en: Your vehicle (blue) is behind a lorry in lane 2, signalling left. The lane line is a broken white line. Motorcycle A is coming up close behind in lane 1.
   text:
     ko: A가 내 차(파란색)보다 빠르게 달리고 있다. 1차로로 옮기려는 내 차의 행동으로 옳은 것은?
     en: A is travelling faster than your vehicle (blue). You want to move into lane 1. What should you do?
@@ -1211,28 +1211,28 @@
 
 - id: Q0549
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 13(5), rule annex 6]
+  source: [act 13(6), act 15(3), decree annex 1, rule annex 6]
   picture:
-    file: road-hatched-zone.svg
+    file: road-queue-beside-cycle-lane.svg
     alt:
-      ko: 내 차(파란색)가 제동등을 켠 차들 뒤에 서서 왼쪽 방향지시등을 켜고 있다. 왼쪽에는 노란 빗금 구역이 있고, 그 구역이 끝난 앞쪽에 빈 좌회전 차로가 시작된다.
-      en: Your vehicle (blue) is at the back of a queue, signalling left. On your left is an area hatched in yellow. An empty left-turn lane begins further on, where the hatching ends.
+      ko: 내 차(파란색)가 제동등을 켠 차들 뒤에 서 있다. 오른쪽에는 청색 실선으로 나뉜 빈 차로가 있고, 노면에 자전거 그림과 '자전거 전용'이라는 글자가 있다.
+      en: Your vehicle (blue) is at the back of a queue. On your right, beyond a solid blue line, is an empty lane painted with a bicycle and the words 자전거 전용 (bicycles only).
   text:
-    ko: 내 차(파란색)가 앞쪽의 좌회전 차로로 들어가려 한다. 옳은 방법은?
-    en: Your vehicle (blue) wants to reach the left-turn lane ahead. How should you get there?
+    ko: 정체 중인 도로에서 내 차(파란색)가 한참 앞의 교차로에서 우회전하려 한다. 옳은 방법은? (개인형 이동장치는 제외)
+    en: Your vehicle (blue), which is not a personal mobility device, is queuing to turn right at an intersection some way ahead. What should you do?
   options:
-    - ko: 앞차를 따라가다 빗금이 끝난 곳에서 옮긴다.
-      en: Follow the queue and move over after the hatching.
+    - ko: 지금 차로에서 앞차를 따라 차례대로 간다.
+      en: Stay in your lane and move up with the queue.
       correct: true
-    - ko: 정체 중이므로 빗금 구역을 서행하여 지나간다.
-      en: Drive slowly over the hatching, as traffic is queuing.
-    - ko: 빗금 구역에 들어가 좌회전 신호를 기다린다.
-      en: Pull into the hatching and wait for the arrow.
-    - ko: 멈추지만 않으면 되므로 빗금 구역을 바로 통과한다.
-      en: Drive straight over the hatching, provided you do not stop on it.
+    - ko: 자전거가 없으므로 오른쪽 차로로 서행한다.
+      en: Drive slowly up the lane on the right, as it has no cyclists.
+    - ko: 방향지시등을 켜고 미리 오른쪽 차로로 옮긴다.
+      en: Signal and move into the lane on the right in good time.
+    - ko: 청색 선에 걸쳐 앞차들의 오른쪽으로 지나간다.
+      en: Straddle the blue line to get past the queue.
   explanation:
-    ko: 노란 빗금 구역은 안전지대이며, 정체 중이거나 잠깐 지나가는 경우에도 들어갈 수 없습니다. 지나갈 수는 있고 멈추는 것만 금지되는 곳은 교차로의 정차금지지대입니다.
-    en: The hatched area is a safety zone, which you may not enter even briefly or in a queue. It is the yellow box at an intersection that you may drive over but not stop in.
+    ko: 오른쪽 차로는 자전거와 개인형 이동장치만 다니는 자전거 전용차로이고, 청색 실선은 넘을 수 없습니다. 차로가 비어 있거나 앞에서 우회전할 예정이어도 정체를 피해 들어가서는 안 됩니다.
+    en: The lane on the right is for bicycles and personal mobility devices only, and its solid blue line may not be crossed. Neither an empty lane nor a right turn further on lets you use it to pass a queue.
 
 - id: Q0550
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1241,7 +1241,7 @@
     file: road-reversible-lanes.svg
     alt:
       ko: 황색 점선으로 나뉜 네 차로가 왼쪽부터 A, B, C, D이다. 차로 위 신호는 A가 적색 ×표이고 B, C, D는 아래를 향한 녹색 화살표이다. 내 차(파란색)는 D에 있다.
-      en: Four lanes divided by dashed yellow lines are labelled A to D from the left. The signal above A is a red cross. Those above B, C and D are green arrows pointing down. Your vehicle (blue) is in D.
+      en: Four lanes divided by broken yellow lines are labelled A to D from the left. The signal above A is a red cross. Those above B, C and D are green arrows pointing down. Your vehicle (blue) is in D.
   text:
     ko: 가변차로 구간이다. 지금 내 차(파란색)와 같은 방향의 교통에 열려 있는 차로를 모두 고른 것은?
     en: This road has reversible lanes. Which lanes are now open in the direction that your vehicle (blue) is travelling?
@@ -1266,13 +1266,13 @@
     file: road-queue-cutting-in.svg
     alt:
       ko: 적색 신호 앞 2차로에 차 세 대가 줄지어 서 있고, 첫 차와 둘째 차 A 사이에 틈이 있다. 1차로의 내 차(파란색)가 오른쪽 방향지시등을 켜고 그 틈을 향한다. 차선은 백색 점선이다.
-      en: Three cars queue at a red light in lane 2, with a gap between the first and the second, A. Your vehicle (blue), in lane 1, is signalling right and heading for the gap. The lane line is dashed.
+      en: Three cars queue at a red light in lane 2, with a gap between the first and the second, A. Your vehicle (blue), in lane 1, is signalling right and heading for the gap. The lane line is a broken white line.
   text:
     ko: 내 차(파란색)가 화살표와 같이 신호 대기 중인 A의 앞으로 들어가려 한다. 옳은 설명은?
     en: Your vehicle (blue) is about to move in front of A, which is waiting at the light. Which statement is correct?
   options:
     - ko: 차선이 점선이므로 허용된다.
-      en: It is allowed, because the line is dashed.
+      en: It is allowed, because the lane line is a broken one.
     - ko: 방향지시등을 켰으므로 허용된다.
       en: It is allowed, because you are signalling.
     - ko: 끼어들기에 해당하므로 허용되지 않는다.
@@ -1282,7 +1282,7 @@
       en: It is allowed if you need to turn right.
   explanation:
     ko: 신호 등 법에 따라 정지하거나 서행하는 차의 앞으로는 끼어들 수 없습니다. 차선이 점선이거나 방향지시등을 켰어도 마찬가지이므로, 미리 줄의 뒤로 들어가야 합니다.
-    en: You may not cut in ahead of a vehicle that has stopped or slowed as the law requires, such as at a red light. A dashed line or a turn signal does not change that, so join the back of the queue in good time.
+    en: You may not cut in ahead of a vehicle that has stopped or slowed as the law requires, such as at a red light. A broken line or a turn signal does not change that, so join the back of the queue in good time.
 
 - id: Q0552
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1290,8 +1290,8 @@
   picture:
     file: road-beside-lorry.svg
     alt:
-      ko: 편도 2차로 도로. 1차로에 화물차 A가 달리고, 내 차(파란색)는 2차로에서 A의 적재함 오른쪽에 나란히 있다.
-      en: A road with two lanes each way. Lorry A is in lane 1. Your vehicle (blue) is in lane 2, level with the right-hand side of its load bed.
+      ko: 편도 3차로 도로. 2차로에 화물차 A가 달리고, 내 차(파란색)는 3차로에서 A의 적재함 오른쪽에 나란히 있다.
+      en: A road with three lanes each way. Lorry A is in lane 2. Your vehicle (blue) is in lane 3, level with the right-hand side of its load bed.
   text:
     ko: 내 차(파란색)가 A와 같은 속도로 그림의 위치에서 달리고 있다. 옳은 판단 2가지는?
     en: Your vehicle (blue) is holding this position at the same speed as A. Which two judgements are sound?
@@ -1311,29 +1311,29 @@
     en: A large vehicle has a wide blind spot on its right, the side away from the driver. A high cab makes a small vehicle close by harder to see, so do not linger alongside.
 
 - id: Q0553
-  classes: [C2, C1, LARGE_SPECIAL]
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 13(3), rule annex 6]
   picture:
-    file: road-paired-centre-line.svg
+    file: road-car-park-across-road.svg
     alt:
-      ko: 편도 1차로 도로의 중앙선은 황색 실선과 점선의 복선이다. 실선은 내 차(파란색) 쪽, 점선은 맞은편 차로 쪽에 있다. 앞에 화물차 A가 있고 맞은편은 비어 있다.
-      en: A road with one lane each way has a solid and a dashed yellow centre line. The solid one is on the side of your vehicle (blue), and the dashed one on the oncoming side. Lorry A is ahead and the oncoming lane is empty.
+      ko: 중앙선이 황색 실선인 편도 1차로 도로. 왼쪽 보도 너머에 주차장 입구가 있고, 중앙선은 그 앞에서도 끊기지 않는다. 내 차(파란색) 외에 도로에는 차나 보행자가 없다.
+      en: A road with one lane each way and a solid yellow centre line. A car park opens off the left-hand side, and the line has no gap opposite its entrance. Nobody is on the road but your vehicle (blue).
   text:
-    ko: A가 천천히 달리고 있다. 그림의 구간에서 내 차(파란색)의 행동으로 옳은 것은?
-    en: A is moving slowly. What should your vehicle (blue) do on this stretch?
+    ko: 맞은편에 오는 차가 없다. 내 차(파란색)가 왼쪽 주차장에 들어가는 방법으로 옳은 것은?
+    en: Nothing is coming the other way. How should your vehicle (blue) get into the car park on the left?
   options:
-    - ko: 점선이 함께 있으므로 중앙선을 넘어 앞지른다.
-      en: Overtake, because one of the two lines is dashed.
-    - ko: A가 먼저 가라고 신호하면 중앙선을 넘어 앞지른다.
-      en: Cross the line and overtake if A waves you past.
-    - ko: 안전거리를 두고 A를 따라간다.
-      en: Follow A at a safe distance.
+    - ko: 왼쪽 방향지시등을 켜고 서행하며 바로 좌회전한다.
+      en: Signal left and turn in slowly from here.
+    - ko: 중앙선 앞에서 일시정지하여 안전을 확인한 뒤 좌회전한다.
+      en: Come to a full stop at the centre line, check, then turn in.
+    - ko: 더 가서 허용된 곳에서 방향을 바꾸어 돌아와 우회전한다.
+      en: Turn round further on, where allowed, and come back.
       correct: true
-    - ko: 중앙선을 넘지 않도록 A의 오른쪽으로 앞지른다.
-      en: Overtake on A's right, to avoid crossing the line.
+    - ko: 입구를 조금 지나 이 구간에서 유턴한 뒤 우회전한다.
+      en: Pass the entrance, make a U-turn on this stretch and turn right.
   explanation:
-    ko: 황색 실선과 점선의 복선은 점선 쪽에서만 넘어갈 수 있습니다. 내 차는 실선 쪽이므로 맞은편이 비었거나 앞차가 양보해도 넘을 수 없고, 오른쪽 앞지르기도 금지됩니다.
-    en: A paired solid and dashed centre line may be crossed only from the dashed side. You are on the solid side, so neither an empty road nor a wave from the driver ahead lets you cross. Overtaking on the right is prohibited too.
+    ko: 황색 실선의 중앙선은 차마가 넘을 수 없으며, 길가의 주차장에 들어가는 것은 예외 사유가 아닙니다. 맞은편이 비어 있거나 일시정지를 하였더라도 이 선을 넘어 좌회전하거나 유턴하면 중앙선 침범입니다.
+    en: A solid yellow centre line may not be crossed, and reaching a roadside car park is not one of the exceptions. Turning left or making a U-turn over it is an offence even if the road is empty or you stop first.
 
 - id: Q0554
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1342,7 +1342,7 @@
     file: road-bridge.svg
     alt:
       ko: 강을 건너는 편도 1차로 다리 위에서 내 차(파란색)가 화물차 A를 뒤따른다. 중앙선은 황색 점선이고 맞은편 차와 표지는 없다.
-      en: Your vehicle (blue) is following lorry A over a river bridge with one lane each way. The centre line is dashed yellow. There are no signs and no oncoming vehicles.
+      en: Your vehicle (blue) is following lorry A over a river bridge with one lane each way. The centre line is a broken yellow line. There are no signs and no oncoming vehicles.
   text:
     ko: 내 차(파란색)가 있는 장소에서 금지되는 행위 2가지는?
     en: Which two things are prohibited where your vehicle (blue) is now?
@@ -1359,22 +1359,22 @@
       en: Using headlights in daylight
   explanation:
     ko: 다리 위는 표지가 없고 중앙선이 점선이어도 앞지르기가 금지되며, 주차도 금지됩니다. 위험을 피하기 위한 일시정지나 낮에 전조등을 켜는 것은 금지되지 않습니다.
-    en: Overtaking is prohibited on a bridge even with no sign and a dashed centre line, and so is parking. Stopping to avoid a danger and using headlights by day are both allowed.
+    en: Overtaking is prohibited on a bridge even with no sign and a broken centre line, and so is parking. Stopping to avoid a danger and using headlights by day are both allowed.
 
 - id: Q0555
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 22(1)]
+  source: [act 22(1), rule annex 6]
   picture:
     file: road-car-ahead-overtaking.svg
     alt:
       ko: 중앙선이 황색 점선인 편도 1차로 도로. 맨 앞에 화물차 B가 있고, 그 뒤의 A가 왼쪽 방향지시등을 켜고 중앙선 쪽으로 나가고 있다. 내 차(파란색)는 A의 뒤에 있다.
-      en: A road with one lane each way and a dashed yellow centre line. Lorry B leads. Car A, behind it, is signalling left and pulling out. Your vehicle (blue) is behind A.
+      en: A road with one lane each way and a broken yellow centre line. Lorry B leads. Car A, behind it, is signalling left and pulling out. Your vehicle (blue) is behind A.
   text:
     ko: 맞은편에 오는 차는 없다. 그림에서 내 차(파란색)가 A를 앞지를 수 있는가?
     en: Nothing is coming the other way. May your vehicle (blue) overtake A now?
   options:
     - ko: 없다. 황색 점선은 넘을 수 없기 때문이다.
-      en: No, because a dashed yellow line may not be crossed.
+      en: No, because a broken yellow line may not be crossed.
     - ko: 없다. A가 B를 앞지르려 하고 있기 때문이다.
       en: No, because A is about to overtake B.
       correct: true
@@ -1384,7 +1384,7 @@
       en: Yes, through the space that A leaves on the right.
   explanation:
     ko: 앞차가 다른 차를 앞지르고 있거나 앞지르려고 할 때에는 그 앞차를 앞지를 수 없습니다. 황색 점선 자체는 맞은편 교통에 주의하며 일시적으로 넘을 수 있는 선입니다.
-    en: 'You may not overtake a vehicle that is overtaking, or about to overtake, another. The dashed yellow line is not the reason: it may be crossed briefly, with care for oncoming traffic.'
+    en: 'You may not overtake a vehicle that is overtaking, or about to overtake, another. The broken yellow line is not the reason: it may be crossed briefly, with care for oncoming traffic.'
 
 - id: Q0556
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1393,7 +1393,7 @@
     file: road-being-overtaken.svg
     alt:
       ko: 중앙선이 황색 점선인 편도 1차로 도로. 같은 방향의 A가 맞은편 차로로 나와 내 차(파란색)의 왼쪽에 있고, 화살표는 내 차 앞으로 돌아오는 경로를 나타낸다.
-      en: A road with one lane each way and a dashed yellow centre line. Car A, going your way, is in the oncoming lane to the left of your vehicle (blue). Its arrow leads back into the lane ahead of you.
+      en: A road with one lane each way and a broken yellow centre line. Car A, going your way, is in the oncoming lane to the left of your vehicle (blue). Its arrow leads back into the lane ahead of you.
   text:
     ko: A가 적법하게 화살표와 같이 진행하고 있다. 내 차(파란색)가 해서는 안 되는 행동 2가지는?
     en: A is lawfully following the arrow. Which two things must your vehicle (blue) not do?

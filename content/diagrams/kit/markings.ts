@@ -1,15 +1,14 @@
 import { COLOUR } from './palette';
-import { FAR, box, circle, outline, place, rect, shape, stroke, text, through } from './svg';
+import { FAR, box, circle, outline, place, rect, shape, stroke, text } from './svg';
 import type { Point } from './svg';
 
-/** `solid-dashed` is a pair of lines with the solid one on the left of the picture. */
-export type LineStyle = 'solid' | 'dashed' | 'double' | 'solid-dashed' | 'dashed-solid';
+export type LineStyle = 'solid' | 'dashed' | 'double';
 
 type Span = readonly [from: number, to: number];
 
 /** A line painted along a road that runs up the picture. */
 export function roadLine(x: number, style: LineStyle, colour: string, [from, to]: Span = [-FAR, FAR]): string {
-  const strands = style === 'double' ? ['solid', 'solid'] : style.split('-');
+  const strands = style === 'double' ? ['solid', 'solid'] : [style];
   return strands
     .map((strand, index) => {
       const offset = (index - (strands.length - 1) / 2) * 5;
@@ -59,18 +58,11 @@ export function keepClearBox(half: number): string {
   return [0, 90, 180, 270].map((heading) => place([0, 0], [side], heading)).join('');
 }
 
-/** A hatched safety zone, one lane wide, that narrows to its left edge at the top. */
-export function safetyZone([left, right]: Span, [top, bottom]: Span): string {
-  const width = right - left;
-  const edge = through([
-    [left, top],
-    [right, top + width],
-    [right, bottom],
-    [left, bottom],
-  ]);
-  const hatching = [];
-  for (let y = top + 14; y < bottom - width; y += 14) hatching.push(`M${left} ${y}l${width} ${width}`);
-  return stroke(`${edge}Z${hatching.join('')}`, COLOUR.yellow, 2.2);
+/** The lane inside a junction, up to a bar, where traffic from lane 1 waits on green for its left arrow. */
+export function leftTurnWaitingLane(mouth: number): string {
+  const sides = `M3 ${mouth}Q3 ${mouth - 44} -1 ${mouth - 64}M36 ${mouth}Q36 ${mouth - 50} 29 ${mouth - 75}`;
+  const bar = `M-2 ${mouth - 65}L30 ${mouth - 77}`;
+  return stroke(sides, COLOUR.white, 2.2, { 'stroke-dasharray': '6 5' }) + stroke(bar, COLOUR.white, 4);
 }
 
 /** The row of white blocks that replaces the centre line where U-turns are allowed. */

@@ -38,14 +38,14 @@ export function signal(at: Point, { lit, fourLamps = false, flashing = false, po
   return mast(at, poleX) + place(at, [box([0, 0], order.length * PITCH + 5, 24, COLOUR.ink, HOUSING), ...lamps]);
 }
 
-/** The upright right-turn signal under its name plate, showing its red arrow. */
+/** The upright right-turn signal under its name plate, showing red. Only its green lamp is an arrow. */
 export function rightTurnSignal(at: Point): string {
   return place(at, [
     box([0, -47], 38, 26, COLOUR.white, { rx: 2, ...outline(COLOUR.ink, 1.2) }),
     text([0, -52.5], '우회전', 10, COLOUR.ink),
     text([0, -41.5], '신호등', 10, COLOUR.ink),
     box([0, 0], 24, 65, COLOUR.ink, HOUSING),
-    arrowLamp([0, -PITCH], COLOUR.lampRed, HEADING.right),
+    circle([0, -PITCH], 8, COLOUR.lampRed),
     circle([0, 0], 8, COLOUR.lampOff),
     circle([0, PITCH], 8, COLOUR.lampOff),
   ]);

@@ -1,33 +1,17 @@
 import { label, ownRoute, route } from '../kit/arrows';
 import { crossroads } from '../kit/junctions';
-import { laneArrow, roadLine, roadWords, safetyZone, uTurnZone } from '../kit/markings';
+import { bicycleSymbol, laneArrow, roadLine, roadWords, uTurnZone } from '../kit/markings';
 import { COLOUR } from '../kit/palette';
 import { LANE, lane, road } from '../kit/roads';
 import { cone, excavation } from '../kit/scenery';
 import { laneSignal, mast, signal, uTurnSign } from '../kit/signals';
-import { FAR, HEADING, diagram, rect } from '../kit/svg';
+import { FAR, HEADING, diagram, place, rect } from '../kit/svg';
 import type { View } from '../kit/svg';
 import { car, lorry, motorcycle, you } from '../kit/vehicles';
 
 const VIEW: View = { centre: [10, 0], zoom: 1.35 };
 
 export const LANES: Record<string, string> = {
-  'road-paired-lane-line.svg': diagram(VIEW, [
-    road({ lanes: 2, divider: 'solid-dashed' }),
-    route([
-      [lane(2), -36],
-      [lane(2), -50],
-      [lane(1), -76],
-      [lane(1), -92],
-    ]),
-    car([lane(2), -10], { name: 'A', colour: 'red' }),
-    ownRoute([
-      [lane(1), 60],
-      [lane(1), 52],
-      [44, 32],
-    ]),
-    you([lane(1), 85]),
-  ]),
   'road-works-solid-line.svg': diagram(VIEW, [
     road({ lanes: 2, divider: 'solid' }),
     excavation([lane(2) + 3, -72]),
@@ -90,16 +74,15 @@ export const LANES: Record<string, string> = {
     motorcycle([lane(1), 74]),
     label([lane(1), 100], 'A'),
   ]),
-  'road-hatched-zone.svg': diagram({ centre: [20, 0], zoom: 1.25 }, [
-    road({ lanes: 3, divider: 'none' }),
-    roadLine(2 * LANE, 'dashed', COLOUR.white),
-    roadLine(LANE, 'dashed', COLOUR.white, [-FAR, -30]),
-    safetyZone([2, LANE], [-40, FAR]),
-    laneArrow([lane(1), -80], 'left'),
-    car([lane(2), -88], { braking: true, colour: 'green' }),
-    car([lane(2), -36], { braking: true }),
-    car([lane(2), 16], { braking: true, colour: 'red' }),
-    you([lane(2), 76], { indicator: 'left' }),
+  'road-queue-beside-cycle-lane.svg': diagram({ centre: [10, 0], zoom: 1.3 }, [
+    road({ lanes: 2, divider: 'none' }),
+    roadLine(LANE, 'solid', COLOUR.busLane),
+    place([lane(2), -30], [bicycleSymbol([0, 0])], 0, 1.3),
+    roadWords([lane(2), -6], ['자전거', '전용'], 10),
+    car([lane(1), -86], { braking: true, colour: 'green' }),
+    car([lane(1), -34], { braking: true }),
+    car([lane(1), 18], { braking: true, colour: 'red' }),
+    you([lane(1), 78]),
   ]),
   'road-reversible-lanes.svg': diagram({ centre: [0, 0], zoom: 1.35 }, [
     road({ lanes: 2, centre: 'none', divider: 'none' }),
@@ -123,10 +106,10 @@ export const LANES: Record<string, string> = {
     ]),
     you([lane(1), 184], { indicator: 'right' }),
   ]),
-  'road-beside-lorry.svg': diagram(VIEW, [
-    road({ lanes: 2, setting: 'country' }),
+  'road-beside-lorry.svg': diagram({ centre: [36, 0], zoom: 1.35 }, [
+    road({ lanes: 3, setting: 'country' }),
     car([lane(-2), -50], { heading: HEADING.down }),
-    lorry([lane(1), -8], { name: 'A' }),
-    you([lane(2), 4]),
+    lorry([lane(2), -8], { name: 'A' }),
+    you([lane(3), 4]),
   ]),
 };

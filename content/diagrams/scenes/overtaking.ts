@@ -9,11 +9,6 @@ const VIEW: View = { centre: [0, 0], zoom: 1.35 };
 const OPEN_ROAD = road({ lanes: 1, centre: 'dashed', setting: 'country' });
 
 export const OVERTAKING: Record<string, string> = {
-  'road-paired-centre-line.svg': diagram(VIEW, [
-    road({ lanes: 1, centre: 'dashed-solid', setting: 'country' }),
-    lorry([lane(1), -36], { name: 'A' }),
-    you([lane(1), 64]),
-  ]),
   'road-bridge.svg': diagram(VIEW, [
     OPEN_ROAD,
     riverAndParapets(4, 184, LANE * 2),

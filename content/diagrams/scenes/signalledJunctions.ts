@@ -68,8 +68,14 @@ export const SIGNALLED_JUNCTIONS: Record<string, string> = {
     ownRoute([
       [lane(1), 80],
       [lane(1), -16],
-      [-120, -16],
+      [-66, -16],
     ]),
+    route([
+      [-95, 2],
+      [-95, -14],
+    ]),
+    person([-95, 22]),
+    label([-95, 48], 'B'),
     you([lane(1), 105], { indicator: 'left' }),
   ]),
   'road-left-turn-green-only.svg': diagram(VIEW, [

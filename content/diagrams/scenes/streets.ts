@@ -2,7 +2,7 @@ import { label, ownRoute, route } from '../kit/arrows';
 import { cyclist, person } from '../kit/people';
 import { LANE, carPark, lane, road } from '../kit/roads';
 import { ball, busStop } from '../kit/scenery';
-import { HEADING, diagram } from '../kit/svg';
+import { HEADING, diagram, place } from '../kit/svg';
 import type { View } from '../kit/svg';
 import { bus, car, lorry, schoolBus, you } from '../kit/vehicles';
 
@@ -49,6 +49,10 @@ export const STREETS: Record<string, string> = {
       [lane(1), 32],
     ]),
     car([lane(1), 80], { name: 'A', colour: 'red' }),
+  ]),
+  'road-car-park-across-road.svg': diagram({ centre: [-44, 0], zoom: 1.4 }, [
+    place([0, 0], [CAR_PARK], HEADING.down),
+    you([lane(1), 56]),
   ]),
   'road-school-bus-oncoming.svg': diagram(VIEW, [
     road({ lanes: 1 }),

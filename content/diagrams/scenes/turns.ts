@@ -1,6 +1,6 @@
 import { label, ownRoute } from '../kit/arrows';
 import { crossroads } from '../kit/junctions';
-import { laneArrow } from '../kit/markings';
+import { laneArrow, leftTurnWaitingLane } from '../kit/markings';
 import { COLOUR } from '../kit/palette';
 import { cyclist } from '../kit/people';
 import { lane } from '../kit/roads';
@@ -36,6 +36,14 @@ export const TURNS: Record<string, string> = {
     label([-84, -54], 'C'),
     you([lane(1), 116], { indicator: 'left' }),
   ]),
+  'road-left-turn-waiting-lane.svg': diagram({ centre: [0, 28], zoom: 1 }, [
+    crossroads({ along: 2, across: 2 }),
+    leftTurnWaitingLane(82),
+    signal([44, -100], { lit: ['green'], fourLamps: true, poleX: 96 }),
+    laneArrow([lane(1), 108], 'left'),
+    laneArrow([lane(2), 108], 'straightRight'),
+    you([lane(1), 150], { indicator: 'left' }),
+  ]),
   'road-two-left-lanes.svg': diagram({ centre: [20, 112], zoom: 1.16 }, [
     crossroads({ along: 3, across: 1 }),
     laneArrow([lane(1), 74], 'left'),
@@ -61,7 +69,7 @@ export const TURNS: Record<string, string> = {
   'road-lorry-turning-right.svg': diagram({ centre: [20, 62], zoom: 1.2 }, [
     crossroads({ along: 2, across: 1, divider: 'dashed' }),
     lorry([36, 70], { heading: 8, name: 'A', indicator: 'right' }),
-    you([lane(2), 154]),
+    you([lane(2), 154], { indicator: 'right' }),
   ]),
   'road-left-turn-hidden-lane.svg': diagram({ centre: [0, -14], zoom: 1.04 }, [
     crossroads({ along: 2, across: 1 }),
