@@ -13,9 +13,8 @@ export function isRightChoice(selected: readonly number[], correct: readonly num
   return selected.length === correct.length && correct.every((option) => selected.includes(option));
 }
 
-/** Tapping a chosen option clears it; one choice too many replaces the oldest. */
+/** One choice too many replaces the oldest. Half of a pair can be taken back by tapping it again. */
 export function withChoice(selected: readonly number[], option: number, needed: number): number[] {
-  return selected.includes(option)
-    ? selected.filter((other) => other !== option)
-    : [...selected, option].slice(-needed);
+  const others = selected.filter((other) => other !== option);
+  return needed > 1 && selected.includes(option) ? others : [...others, option].slice(-needed);
 }

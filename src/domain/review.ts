@@ -1,0 +1,57 @@
+import type { Pool } from './bank';
+import type { Day } from './day';
+import type { Attempt, AttemptItem } from './history';
+
+export type WrongNote = {
+  questionId: string;
+  missCount: number;
+  stage: number;
+  nextReviewAt: Day;
+  lastMissedAt: number;
+};
+
+/** Days until the next review on reaching each stage. */
+export const STAGE_INTERVALS = [1, 1, 3, 7, 14];
+export const LAST_STAGE = STAGE_INTERVALS.length - 1;
+
+export function isDue(note: WrongNote, today: Day): boolean {
+  return note.nextReviewAt <= today;
+}
+
+/** The question's note once an item is marked, or undefined if it is not in the notebook then. */
+export function noteAfter(
+  note: WrongNote | undefined,
+  item: AttemptItem,
+  { mode, day }: Attempt,
+): WrongNote | undefined {
+  if (!item.isCorrect) {
+    return {
+      questionId: item.questionId,
+      missCount: (note?.missCount ?? 0) + 1,
+      stage: 0,
+      nextReviewAt: day + STAGE_INTERVALS[0],
+      lastMissedAt: item.answeredAt,
+    };
+  }
+  const inReview = mode === 'QUICK' || mode === 'REVIEW';
+  if (!note || !inReview || !isDue(note, day)) return note;
+  if (note.stage === LAST_STAGE) return undefined;
+  const stage = note.stage + 1;
+  return { ...note, stage, nextReviewAt: day + STAGE_INTERVALS[stage] };
+}
+
+/** The notes of one class's pool: the most overdue first, then the most missed. */
+export function notebookOf(notes: ReadonlyMap<string, WrongNote>, pool: Pool): WrongNote[] {
+  return [...notes.values()]
+    .filter((note) => pool.has(note.questionId))
+    .sort((a, b) => a.nextReviewAt - b.nextReviewAt || b.missCount - a.missCount);
+}
+
+export function dueNotes(notebook: readonly WrongNote[], today: Day): WrongNote[] {
+  return notebook.filter((note) => isDue(note, today));
+}
+
+/** A null topic keeps them all. */
+export function notesInTopic(notebook: WrongNote[], topicId: string | null, pool: Pool): WrongNote[] {
+  return topicId === null ? notebook : notebook.filter((note) => pool.get(note.questionId)?.topicId === topicId);
+}
