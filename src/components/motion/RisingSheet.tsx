@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { corner, palette, space } from '../../theme/tokens';
+
+type Props = { label: string; canDragShut: boolean; onShut: () => void; children: ReactNode };
+
+/** The sheet's own input keeps itself above the keyboard, but throws on blur in a browser. */
+export function SheetInput(props: TextInputProps): ReactElement {
+  return Platform.OS === 'web' ? <TextInput {...props} /> : <BottomSheetTextInput {...props} />;
+}
+
+function Grip(): ReactElement {
+  return <View style={styles.grip} />;
+}
+
+function Ground(): ReactElement {
+  return <View style={styles.ground} />;
+}
+
+export function RisingSheet({ label, canDragShut, onShut, children }: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView style={styles.scrim}>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onShut} />
+      <View role='dialog' aria-modal aria-label={label} pointerEvents='box-none' style={styles.frame}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole='none'
+          accessibilityLabel={null}
+          topInset={top + space.l}
+          enablePanDownToClose={canDragShut}
+          enableContentPanningGesture={Platform.OS !== 'web'}
+          keyboardBlurBehavior='restore'
+          handleComponent={Grip}
+          backgroundComponent={Ground}
+          onClose={onShut}
+        >
+          <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+            <View style={[styles.content, { paddingBottom: bottom + space.l }]}>{children}</View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  frame: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
+  ground: {
+    position: 'absolute',
+    inset: 0,
+    borderTopLeftRadius: corner.l,
+    borderTopRightRadius: corner.l,
+    backgroundColor: palette.page,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: space.xs,
+    margin: space.s,
+    borderRadius: corner.round,
+    backgroundColor: palette.outline,
+  },
+  content: { paddingHorizontal: space.m, gap: space.m },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { WrongNote } from '../../domain/review';
+import { useWords } from '../../hooks/useWords';
+import { showToast } from '../../lib/toast';
+import { record } from '../../store/study';
+import { RemoveIcon } from '../../theme/icons';
+import { corner, palette, space, tones } from '../../theme/tokens';
+import type * as Motion from '../motion';
+import { QuestionRow, type QuestionRowProps } from '../question/QuestionRow';
+import { IconButton } from '../ui/IconButton';
+import { Row } from '../ui/Layout';
+
+type Props = QuestionRowProps & { note: WrongNote; motion: typeof Motion };
+
+/** The button does for keyboards and screen readers what the swipe does. */
+export function NoteRow({ note, motion, onPress, ...row }: Props): ReactElement {
+  const { t } = useTranslation();
+  const words = useWords();
+  const { questionId } = note;
+
+  function remove(): void {
+    void record({ kind: 'dropNote', questionId });
+    showToast(t('notebook.removed'));
+  }
+
+  const behind = (
+    <Row aria-hidden fills style={styles.behind}>
+      <RemoveIcon size={22} color={palette.onSolid} />
+    </Row>
+  );
+  return (
+    <motion.SwipeAway testID={`swipe-${questionId}`} behind={behind} onSwiped={remove}>
+      {(isSwiping) => (
+        <QuestionRow
+          {...row}
+          onPress={() => !isSwiping() && onPress()}
+          caption={words.note(note)}
+          action={
+            <IconButton
+              icon={RemoveIcon}
+              label={t('notebook.remove')}
+              testID={`remove-${questionId}`}
+              onPress={remove}
+            />
+          }
+        />
+      )}
+    </motion.SwipeAway>
+  );
+}
+
+const styles = StyleSheet.create({
+  behind: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: space.l,
+    margin: 1,
+    borderRadius: corner.m,
+    backgroundColor: tones.wrong.solid,
+  },
+});

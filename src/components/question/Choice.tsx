@@ -1,0 +1,75 @@
+import { memo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { CloseIcon, TickIcon } from '../../theme/icons';
+import { corner, measure, palette, space, tones, type Tone } from '../../theme/tokens';
+import { Column } from '../ui/Layout';
+import { Marker } from '../ui/Marker';
+import { Tap } from '../ui/Tap';
+import { Txt } from '../ui/Txt';
+
+type Props = {
+  index: number;
+  text: string;
+  isPair: boolean;
+  isChosen: boolean;
+  /** Undefined until the answer is shown. */
+  isKey?: boolean;
+  onChoose?: (index: number) => void;
+};
+
+const DOUBLE_TAP_MS = 250;
+
+function toneOf(isChosen: boolean, isKey: boolean | undefined): Tone | undefined {
+  if (isKey) return 'right';
+  if (!isChosen) return undefined;
+  return isKey === undefined ? 'action' : 'wrong';
+}
+
+export const Choice = memo(function Choice({ index, text, isPair, isChosen, isKey, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const lastTapAt = useRef(-Infinity);
+  const tone = toneOf(isChosen, isKey);
+  const isMarked = isKey !== undefined && tone !== undefined;
+
+  function choose(): void {
+    const now = performance.now();
+    // The second tap of a double tap would take half of a pair back.
+    if (!isChosen || now - lastTapAt.current > DOUBLE_TAP_MS) onChoose?.(index);
+    lastTapAt.current = now;
+  }
+
+  return (
+    <Tap
+      testID={`option-${index}`}
+      role={isPair ? 'checkbox' : 'radio'}
+      aria-checked={isChosen}
+      disabled={isKey !== undefined}
+      onPress={choose}
+      style={[styles.choice, tone && { borderColor: tones[tone].solid, backgroundColor: tones[tone].tint }]}
+    >
+      <Marker tone={tone} text={String(index + 1)} icon={isMarked ? (isKey ? TickIcon : CloseIcon) : undefined} />
+      <Column gap='none' fills>
+        <Txt>{text}</Txt>
+        {isMarked && (
+          <Txt as='tag' tone={tone}>
+            {t(isChosen ? (isKey ? 'question.chosenRight' : 'question.chosenWrong') : 'question.key')}
+          </Txt>
+        )}
+      </Column>
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  choice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s + space.xs,
+    padding: space.s + space.xs,
+    borderRadius: corner.m,
+    borderWidth: measure.outline,
+    borderColor: palette.hairline,
+    backgroundColor: palette.page,
+  },
+});

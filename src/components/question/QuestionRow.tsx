@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { PICTURES } from '../../data/pictures';
+import type { Question } from '../../domain/bank';
+import { useHasLargeText } from '../../hooks/useScreenSize';
+import { space } from '../../theme/tokens';
+import { Column, Row } from '../ui/Layout';
+import { panelStyles } from '../ui/Panel';
+import { Tap } from '../ui/Tap';
+import { Txt } from '../ui/Txt';
+
+export type QuestionRowProps = { question: Question; isOpen: boolean; onPress: () => void };
+
+type Props = QuestionRowProps & { caption: string; before?: ReactNode; action?: ReactNode };
+
+/** Many picture questions share one wording, so a list tells them apart by a thumbnail. */
+export function QuestionSummary({ question, children }: { question: Question; children: ReactNode }): ReactElement {
+  const hasLargeText = useHasLargeText();
+  return (
+    <Row fills>
+      <Column gap='xs' fills>
+        <Txt as='strong' numberOfLines={hasLargeText ? undefined : 2}>
+          {question.text}
+        </Txt>
+        {children}
+      </Column>
+      {question.imageAsset && !hasLargeText && (
+        <Image
+          aria-hidden
+          source={PICTURES[question.imageAsset]}
+          resizeMode='contain'
+          resizeMethod='resize'
+          style={styles.thumbnail}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function QuestionRow({ question, isOpen, onPress, caption, before, action }: Props): ReactElement {
+  return (
+    <Row style={[panelStyles.panel, isOpen ? panelStyles.chosen : panelStyles.white, styles.card]}>
+      <Tap testID={`row-${question.id}`} aria-expanded={isOpen} onPress={onPress} style={styles.opener}>
+        {before}
+        <QuestionSummary question={question}>
+          <Txt as='caption'>{caption}</Txt>
+        </QuestionSummary>
+      </Tap>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.none, gap: space.none },
+  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.s + space.xs, padding: space.s + space.xs },
+  thumbnail: { width: 56, height: 42, borderRadius: space.xs },
+});

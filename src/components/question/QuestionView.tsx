@@ -1,0 +1,74 @@
+import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import type { Question } from '../../domain/bank';
+import { useIsTablet } from '../../hooks/useScreenSize';
+import { space } from '../../theme/tokens';
+import { MOTION } from '../motion/motionPart';
+import { Column, Row } from '../ui/Layout';
+import { Panel } from '../ui/Panel';
+import { Tag } from '../ui/Tag';
+import { Txt } from '../ui/Txt';
+import { Choice } from './Choice';
+import { Explanation } from './Explanation';
+import { Picture } from './Picture';
+import { QuestionTools } from './QuestionTools';
+
+type Props = {
+  question: Question;
+  selected: readonly number[];
+  isRevealed: boolean;
+  /** Given while the question is being asked, which is when it has the whole screen. */
+  onChoose?: (option: number) => void;
+  tools?: ReactNode;
+};
+
+/** The one view of a question, for every mode and every list. */
+export function QuestionView({ question, selected, isRevealed, onChoose, tools }: Props): ReactElement {
+  const { t } = useTranslation();
+  const isSideBySide = useIsTablet() && onChoose !== undefined;
+  // Chosen once, since a change would remount the options under the user's finger.
+  const [Entrance] = useState(() => (onChoose && MOTION.peek()?.SlideIn) ?? Fragment);
+  const isPair = question.correct.length > 1;
+  return (
+    <View testID={`question-${question.id}`}>
+      <QuestionTools question={question}>{tools}</QuestionTools>
+      <View style={[styles.halves, isSideBySide && styles.sideBySide]}>
+        <Panel look='pale' testID='stem' style={[styles.stem, isSideBySide && styles.half]}>
+          {isPair && (
+            <Row>
+              <Tag label={t('question.chooseTwo')} tone='exam' />
+            </Row>
+          )}
+          <Txt as='question'>{question.text}</Txt>
+          {question.imageAsset && <Picture file={question.imageAsset} alt={question.imageAlt} />}
+        </Panel>
+        <Column gap='m' fills={isSideBySide}>
+          <Entrance>
+            <Column role={isPair ? 'group' : 'radiogroup'} aria-label={t('question.options')}>
+              {question.options.map((text, index) => (
+                <Choice
+                  key={index}
+                  index={index}
+                  text={text}
+                  isPair={isPair}
+                  isChosen={selected.includes(index)}
+                  isKey={isRevealed ? question.correct.includes(index) : undefined}
+                  onChoose={onChoose}
+                />
+              ))}
+            </Column>
+          </Entrance>
+          {isRevealed && <Explanation question={question} />}
+        </Column>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  halves: { gap: space.m },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.l },
+  stem: { gap: space.s },
+  half: { flex: 1 },
+});

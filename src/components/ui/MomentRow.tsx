@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import dayjs from 'dayjs';
+import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../hooks/useLanguage';
+import { FoldIcon, UnfoldIcon, type Icon } from '../../theme/icons';
+import { ListRow } from './ListRow';
+
+export type MomentRowProps = {
+  mode: 'date' | 'time';
+  title: string;
+  icon: Icon;
+  testID: string;
+  /** YYYY-MM-DD or HH:mm, or empty. */
+  value: string;
+  hasError: boolean;
+  onChange: (value: string) => void;
+};
+
+/** A row that opens the system's date or time picker: a dialog on Android, and under the row on iOS. */
+export function MomentRow({ mode, title, icon, testID, value, onChange }: MomentRowProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const [isOpen, setOpen] = useState(false);
+  const [today] = useState(() => dayjs().startOf('day'));
+  const isDate = mode === 'date';
+  const moment = isDate ? dayjs(value || today) : dayjs(`${today.format('YYYY-MM-DD')}T${value}`);
+  const shown = isDate ? moment.format(t('format.fullDate')) : value;
+  const picker = {
+    mode,
+    value: moment.toDate(),
+    minimumDate: isDate ? today.toDate() : undefined,
+    onValueChange: (_: unknown, picked: Date) => onChange(dayjs(picked).format(isDate ? 'YYYY-MM-DD' : 'HH:mm')),
+  };
+  return (
+    <View>
+      <ListRow
+        title={title}
+        icon={icon}
+        tone='time'
+        testID={`${testID}-row`}
+        value={value ? shown : t('settings.notSet')}
+        endIcon={isOpen ? FoldIcon : UnfoldIcon}
+        onPress={() => (Platform.OS === 'android' ? DateTimePickerAndroid.open(picker) : setOpen(!isOpen))}
+      />
+      {isOpen && (
+        <DateTimePicker {...picker} testID={testID} display={isDate ? 'inline' : 'spinner'} locale={language} />
+      )}
+    </View>
+  );
+}

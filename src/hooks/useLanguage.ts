@@ -1,0 +1,8 @@
+import { createContext, useContext } from 'react';
+import type { Language } from '../domain/bank';
+
+export const LanguageContext = createContext<Language>('en');
+
+export function useLanguage(): Language {
+  return useContext(LanguageContext);
+}

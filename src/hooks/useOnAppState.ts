@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls the listener when the app comes to the foreground or leaves it. */
+export function useOnAppState(listener: (isActive: boolean) => void): void {
+  const onChange = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => onChange(state === 'active'));
+    return () => subscription.remove();
+  }, []);
+}

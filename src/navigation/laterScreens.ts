@@ -1,0 +1,20 @@
+// Everything that Home does not need, as one chunk. Metro moves whatever two chunks share into one that loads at start.
+export { Services } from '../components/app/Services';
+export { AnswersScreen as Answers } from '../screens/AnswersScreen';
+export { DrillScreen as Drill } from '../screens/DrillScreen';
+export { ExamDateScreen as ExamDate } from '../screens/ExamDateScreen';
+export { ExamScreen as Exam } from '../screens/ExamScreen';
+export { ExamSetupScreen as ExamSetup } from '../screens/ExamSetupScreen';
+export { FavouritesScreen as Favourites } from '../screens/FavouritesScreen';
+export { GuideScreen as Guide } from '../screens/GuideScreen';
+export { NotebookScreen as Notebook } from '../screens/NotebookScreen';
+export { OnboardingScreen as Onboarding } from '../screens/OnboardingScreen';
+export { PaywallScreen as Paywall } from '../screens/PaywallScreen';
+export { QuestionScreen as Question } from '../screens/QuestionScreen';
+export { ReportScreen as Report } from '../screens/ReportScreen';
+export { ReportsScreen as Reports } from '../screens/ReportsScreen';
+export { ResultScreen as Result } from '../screens/ResultScreen';
+export { SettingsScreen as Settings } from '../screens/SettingsScreen';
+export { StatisticsDetailScreen as StatisticsDetail } from '../screens/StatisticsDetailScreen';
+export { StatisticsScreen as Statistics } from '../screens/StatisticsScreen';
+export { TopicsScreen as Topics } from '../screens/TopicsScreen';

@@ -1,0 +1,96 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ExamSizeRows, type ExamSize } from '../components/exam/ExamSizeRows';
+import { ActionButton } from '../components/ui/ActionButton';
+import { ChoiceCard } from '../components/ui/ChoiceCard';
+import { Column } from '../components/ui/Layout';
+import { Notice } from '../components/ui/Notice';
+import { Page, Scroller } from '../components/ui/Page';
+import { Section } from '../components/ui/Section';
+import { Txt } from '../components/ui/Txt';
+import { favouritesStillNeeded } from '../domain/exam';
+import { PASS_MARKS, REAL_EXAM } from '../domain/scoring';
+import { useExamStarter } from '../hooks/useExamStarter';
+import { useFavourites } from '../hooks/useFavourites';
+import { usePool } from '../hooks/useStudyData';
+import type { ScreenProps } from '../navigation/routes';
+import { useExam } from '../store/exam';
+import { useSetting } from '../store/settings';
+import { LockIcon, MockIcon, StarIcon, TimerIcon } from '../theme/icons';
+
+export function ExamSetupScreen({ navigation, route }: ScreenProps<'ExamSetup'>): ReactElement {
+  const { t } = useTranslation();
+  const { start, resume } = useExamStarter();
+  const hasOpenExam = useExam((state) => state.exam !== null);
+  const isPremium = useSetting('isPremium');
+  const licenceClass = useSetting('licenceClass');
+  const [size, setSize] = useState<ExamSize>({
+    questionCount: useSetting('questionCount'),
+    timerMinutes: useSetting('timerMinutes'),
+  });
+  const counts = { MOCK: usePool().size, FAV_MOCK: useFavourites().length };
+  const mode = isPremium && route.params?.mode === 'FAV_MOCK' ? 'FAV_MOCK' : 'MOCK';
+  const needed = mode === 'FAV_MOCK' ? favouritesStillNeeded(counts.FAV_MOCK) : 0;
+  const footer = (
+    <ActionButton
+      label={t('exam.start')}
+      fills
+      testID='setup-start'
+      disabled={needed > 0 || counts[mode] === 0}
+      onPress={() => start({ mode, ...size })}
+    />
+  );
+  return (
+    <Page title={t('modes.MOCK')} footer={footer}>
+      <Scroller>
+        {hasOpenExam && <Notice message={t('home.examOpen')} action={{ label: t('exam.resume'), onPress: resume }} />}
+        <Section title={t('exam.source')}>
+          <Column role='radiogroup' aria-label={t('exam.source')}>
+            <ChoiceCard
+              testID='source-all'
+              icon={MockIcon}
+              tone='exam'
+              title={t('exam.allQuestions')}
+              caption={t('common.questions', { count: counts.MOCK })}
+              isChosen={mode === 'MOCK'}
+              onPress={() => navigation.setParams({ mode: 'MOCK' })}
+            />
+            <ChoiceCard
+              testID='source-favourites'
+              icon={isPremium ? StarIcon : LockIcon}
+              tone='time'
+              title={t('favourites.title')}
+              caption={isPremium ? t('common.questions', { count: counts.FAV_MOCK }) : t('premium.unlockWith')}
+              isChosen={mode === 'FAV_MOCK'}
+              onPress={() =>
+                isPremium
+                  ? navigation.setParams({ mode: 'FAV_MOCK' })
+                  : navigation.navigate('Paywall', { opens: 'favouritesExam' })
+              }
+            />
+          </Column>
+          {needed > 0 && <Notice message={t('favourites.addMore', { count: needed })} />}
+          {needed === 0 && counts[mode] < size.questionCount && (
+            <Notice tone='action' message={t('exam.shorter', { count: counts[mode] })} />
+          )}
+        </Section>
+        <ExamSizeRows
+          title={t('exam.size')}
+          testID='setup'
+          {...size}
+          onChange={(changes) => setSize({ ...size, ...changes })}
+        />
+        <ChoiceCard
+          testID='setup-preset'
+          role='checkbox'
+          icon={TimerIcon}
+          title={t('exam.preset')}
+          caption={t('exam.presetCaption', REAL_EXAM)}
+          isChosen={size.questionCount === REAL_EXAM.questionCount && size.timerMinutes === REAL_EXAM.timerMinutes}
+          onPress={() => setSize(REAL_EXAM)}
+        />
+        <Txt as='caption'>{`${t(`classes.${licenceClass}`)} · ${t('common.passMark', { mark: PASS_MARKS[licenceClass] })}\n${t('exam.rules')}`}</Txt>
+      </Scroller>
+    </Page>
+  );
+}

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BankNotice } from '../components/settings/BankNotice';
+import { ClassCards } from '../components/settings/ClassCards';
+import { GoalField, MomentField } from '../components/settings/PlanFields';
+import { ActionButton } from '../components/ui/ActionButton';
+import { FieldError } from '../components/ui/FieldError';
+import { Page, Scroller } from '../components/ui/Page';
+import { RowGroup } from '../components/ui/RowGroup';
+import { Txt } from '../components/ui/Txt';
+import type { LicenceClass } from '../domain/bank';
+import { savePlan, usePlanForm } from '../hooks/usePlanForm';
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const form = usePlanForm();
+  const [licenceClass, setLicenceClass] = useState<LicenceClass | null>(null);
+  const finish = form.handleSubmit((plan) => licenceClass && savePlan(plan, { licenceClass, isOnboarded: true }));
+  return (
+    <Page
+      title={t('onboarding.title')}
+      exit='none'
+      footer={<ActionButton label={t('onboarding.done')} fills testID='onboarding-done' onPress={() => finish()} />}
+    >
+      <Scroller>
+        <Txt tone='plain'>{t('onboarding.intro')}</Txt>
+        {form.formState.isSubmitted && !licenceClass && <FieldError message={t('onboarding.chooseClass')} />}
+        <ClassCards value={licenceClass} onChange={setLicenceClass} />
+        <RowGroup title={t('onboarding.plan')}>
+          <GoalField form={form} onDone={() => form.trigger('dailyGoal')} />
+          <MomentField form={form} name='examDate' onDone={() => form.trigger('examDate')} />
+        </RowGroup>
+        <Txt as='caption'>{t('onboarding.dateHint')}</Txt>
+        <BankNotice />
+      </Scroller>
+    </Page>
+  );
+}
