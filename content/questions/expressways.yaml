@@ -468,7 +468,7 @@
   classes: [C2, C1, LARGE_SPECIAL]
   source: [general]
   text:
-    ko: 터널 안에서 화재가 나 차로는 빠져나갈 수 없다. 올바른 대피 요령 2가지는?
+    ko: 터널 안에서 화재가 발생하여 차를 몰고 빠져나갈 수 없다. 올바른 대피 요령 2가지는?
     en: A fire in a tunnel makes it impossible to drive out. Which two actions are correct?
   options:
     - ko: 차를 가장자리에 세우고 시동을 끈 뒤 열쇠를 두고 내린다.

@@ -2,7 +2,7 @@
   classes: [C2, C1, LARGE_SPECIAL]
   source: [act 39(1), decree 22]
   text:
-    ko: 적재중량이 4톤인 화물자동차에 별도의 허가 없이 실을 수 있는 화물의 최대 중량은?
+    ko: 도로교통법령상 적재중량이 4톤인 화물자동차에 별도의 허가 없이 실을 수 있는 화물의 최대 중량은?
     en: Under the road traffic safety limits, what is the heaviest load that a lorry with a 4-tonne load capacity may carry without a permit?
   options:
     - ko: 4톤
@@ -23,7 +23,7 @@
   source: [act 39(1), decree 22]
   text:
     ko: 길이가 6미터인 화물자동차의 적재 길이는 별도의 허가 없이 최대 얼마까지 허용되는가?
-    en: A lorry is 6 metres long. Without a permit, what is the greatest length allowed for its load?
+    en: A lorry is 6 metres long. Without a permit, what is the greatest length allowed once it is loaded?
   options:
     - ko: 6미터
       en: 6 metres
@@ -288,17 +288,17 @@
     ko: 위험물 등을 운반하는 화물자동차 중 제1종 대형면허가 있어야 운전할 수 있는 것은?
     en: Which lorry carrying dangerous goods may be driven only with a class 1 large licence?
   options:
-    - ko: 적재용량 3,000리터의 탱크로리
-      en: A tanker with a capacity of 3,000 litres
-    - ko: 적재중량 3톤의 화물자동차
-      en: A lorry with a load capacity of 3 tonnes
-    - ko: 적재용량 5,000리터의 탱크로리
-      en: A tanker with a capacity of 5,000 litres
+    - ko: 적재중량 2톤, 적재용량 2,000리터인 차
+      en: One with a capacity of 2 tonnes and 2,000 litres
+    - ko: 적재중량 3톤, 적재용량 3,000리터인 차
+      en: One with a capacity of 3 tonnes and 3,000 litres
+    - ko: 적재중량 4톤, 적재용량 4,000리터인 차
+      en: One with a capacity of 4 tonnes and 4,000 litres
       correct: true
-    - ko: 적재중량 2.5톤의 화물자동차
-      en: A lorry with a load capacity of 2.5 tonnes
+    - ko: 적재중량 2.5톤, 적재용량 3,000리터인 차
+      en: One with a capacity of 2.5 tonnes and 3,000 litres
   explanation:
-    ko: 위험물 등을 운반하는 화물자동차는 적재중량 3톤 또는 적재용량 3,000리터를 초과하면 제1종 대형면허가 필요합니다. 정확히 3톤이나 3,000리터인 차까지는 제1종 보통면허로 운전할 수 있습니다.
+    ko: 위험물 등을 운반하는 화물자동차는 적재중량 3톤 또는 적재용량 3,000리터를 초과하면 제1종 대형면허가 필요합니다. 정확히 3톤, 3,000리터인 차까지는 제1종 보통면허로 운전할 수 있습니다.
     en: A dangerous goods lorry needs a class 1 large licence if its capacity exceeds 3 tonnes or 3,000 litres. Up to and including those figures, a class 1 ordinary licence is enough.
 
 - id: Q1116
@@ -498,11 +498,11 @@
     - ko: 공기 호스와 전기 케이블을 잇고 제동과 등화를 점검한다.
       en: Connect the air lines and cable, and test the brakes and lights.
       correct: true
-    - ko: 회전하기 쉽도록 커플러의 잠금장치를 풀어 둔다.
-      en: Leave the fifth wheel unlocked so that the trailer turns freely.
+    - ko: 트레일러가 밀지 않도록 트레일러의 주차 브레이크를 계속 걸어 둔다.
+      en: Leave the trailer's parking brake on so that it cannot push the tractor.
   explanation:
-    ko: 킹핀이 확실히 잠기지 않으면 주행 중 트레일러가 분리되고, 호스와 케이블을 잇지 않으면 트레일러의 제동장치와 등화가 제대로 작동하지 않습니다. 랜딩 기어는 분리된 트레일러를 받치는 다리이므로 출발 전에 끝까지 올려야 합니다.
-    en: An unlocked kingpin can let the trailer come away, and without the lines and cable its brakes and lights will not work properly. The landing legs only support an uncoupled trailer, and must be fully raised before you move.
+    ko: 킹핀이 확실히 잠기지 않으면 주행 중 트레일러가 분리되고, 호스와 케이블을 잇지 않으면 트레일러의 제동장치와 등화가 제대로 작동하지 않습니다. 랜딩 기어는 분리된 트레일러를 받치는 다리이므로 출발 전에 끝까지 올리고, 트레일러의 주차 브레이크도 풀어야 합니다.
+    en: An unlocked kingpin can let the trailer come away, and without the lines and cable its brakes and lights will not work properly. The landing legs only support an uncoupled trailer, and must be fully raised, and the trailer's parking brake released, before you move.
 
 - id: Q1126
   classes: [C2, C1, LARGE_SPECIAL]
@@ -518,8 +518,8 @@
       en: Put heavy goods on top, so that they hold the light ones down.
     - ko: 내리기 쉽도록 무거운 짐을 맨 뒤에 모아 싣는다.
       en: Put heavy goods together at the very back, for easy unloading.
-    - ko: 운전자의 체중과 맞도록 짐을 오른쪽에 몰아 싣는다.
-      en: Put the goods on the right, to balance the driver's weight.
+    - ko: 바닥 공간이 남도록 짐을 한가운데에 좁고 높게 쌓는다.
+      en: Stack the goods high in the middle, to leave floor space free.
   explanation:
     ko: 무게중심이 낮고 좌우가 균형을 이룰수록 차가 잘 넘어지지 않습니다. 무거운 짐을 위에 올리면 무게중심이 높아져, 빈 차로는 문제없던 속도에서도 굽은 길에서 넘어질 수 있습니다.
     en: A lorry is most stable with a low centre of gravity and an even load. Heavy goods on top raise the centre of gravity, so it may overturn at a speed that would be safe when empty.

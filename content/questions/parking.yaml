@@ -13,7 +13,7 @@
     - ko: 운전자가 탄 채로 2분 동안 멈추어 지도를 확인하는 경우
       en: Pulling up for two minutes to check a map, staying at the controls
     - ko: 3분 동안 차를 떠나 가게에 들어가 즉시 운전할 수 없는 경우
-      en: Leaving the vehicle for three minutes to go inside a shop
+      en: Going into a shop for three minutes, unable to drive off at once
       correct: true
   explanation:
     ko: 정차는 5분을 넘지 않는 정지 상태로서 주차가 아닌 것을 말합니다. 차를 계속 세워 두면 운전자가 타고 있어도 주차이고, 차를 떠나 즉시 운전할 수 없으면 5분이 안 되어도 주차입니다.
@@ -102,23 +102,23 @@
 
 - id: Q1206
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 32]
+  source: [act 34, decree 11(2)]
   text:
-    ko: 버스정류지 표지판에서 6미터 떨어진 곳에 일행을 내려 주려고 한다. 버스가 아닌 차의 운전자가 할 행동으로 옳은 것은?
-    en: You are not driving a bus, and your passenger asks to get off 6 metres from a bus stop sign. What should you do?
+    ko: 정차나 주차를 할 때에는 다른 교통에 방해가 되지 않도록 해야 한다. 그 예외로 인정되는 경우는?
+    en: When you stop or park, you must not obstruct other traffic. Which case is an exception to that rule?
   options:
-    - ko: 표지판에서 10미터 넘게 떨어진 곳으로 가서 정차한다.
-      en: Go on and stop more than 10 metres from the sign.
+    - ko: 고장으로 부득이하게 주차하는 경우
+      en: A breakdown leaves you no choice but to park.
       correct: true
-    - ko: 표지판에서 5미터 넘게 떨어졌으므로 그곳에 정차한다.
-      en: Stop there, as it is more than 5 metres from the sign.
-    - ko: 들어오는 버스가 없으면 그곳에 잠시 정차한다.
-      en: Stop there briefly if no bus is approaching.
-    - ko: 비상점멸등을 켜고 5분 이내로 그곳에 정차한다.
-      en: Stop there for under five minutes with hazard lights on.
+    - ko: 배달할 물건을 내리려고 정차하는 경우
+      en: You stop to unload goods for a delivery.
+    - ko: 연락처를 잘 보이게 남기고 주차하는 경우
+      en: You park and leave your phone number on display.
+    - ko: 비상점멸등을 켜고 5분 이내로 정차하는 경우
+      en: You stop for under five minutes with hazard lights on.
   explanation:
-    ko: 버스정류지를 표시하는 기둥·표지판·선으로부터 10미터 이내에서는 정차와 주차가 금지됩니다. 노선에 따라 승객을 태우고 내리는 버스는 예외이지만, 다른 차는 버스가 없을 때에도 세울 수 없습니다.
-    en: Stopping and parking are banned within 10 metres of the post, sign or line that marks a bus stop. Buses serving the stop are exempt, but other vehicles may not stop there even when no bus is near.
+    ko: 안전표지나 경찰공무원 등의 지시에 따르는 경우와 고장으로 부득이하게 주차하는 경우에만 예외가 인정됩니다. 짐을 내리는 중이거나 비상점멸등을 켜고 연락처를 남겼더라도 다른 교통을 방해해서는 안 됩니다.
+    en: The only exceptions are following a sign or the directions of the police or their assistants, and parking that a breakdown makes unavoidable. Unloading, hazard lights or a phone number does not excuse an obstruction.
 
 - id: Q1207
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -166,7 +166,7 @@
   source: [act 32]
   text:
     ko: 보도와 차도가 구분된 도로에서 보도에 차를 세우는 것에 관한 설명으로 옳은 것은?
-    en: A road has a separate pavement. Which statement about leaving a vehicle on the pavement is correct?
+    en: A road has a separate pavement. Which statement about stopping or parking on it is correct?
   options:
     - ko: 보행자가 지나갈 공간을 남기면 보도에 주차할 수 있다.
       en: You may park on it if you leave room for pedestrians to pass.

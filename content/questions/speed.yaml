@@ -100,7 +100,7 @@
     en: A limit set for an area or section binds you, whatever other traffic is doing. A minimum speed does not apply when congestion or another unavoidable cause holds you back. The 30 km/h minimum belongs to motor-vehicle-only roads; ordinary roads have no standard minimum.
 
 - id: Q0006
-  classes: [C2, C1, LARGE_SPECIAL]
+  classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 154, decree annex 8]
   text:
     ko: 일반도로에서 최고속도를 일정 기준 넘게 초과하면 한 번만 위반해도 범칙금이 아닌 벌금이나 구류의 형사처벌 대상이 된다. 그 기준은?
@@ -224,24 +224,24 @@
 
 - id: Q0012
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 9]
+  source: [rule 15(3), act 22(3)]
   text:
-    ko: 좌회전 차로가 1차로와 2차로의 두 개인 교차로에서 2차로를 이용하여 좌회전해야 하는 차 2가지는?
-    en: An intersection has two left-turn lanes, lanes 1 and 2. Which two vehicles must make the turn from lane 2?
+    ko: 도로교통법령상 차로를 설치할 수 없는 곳 2가지는?
+    en: In which two places does the law not allow lanes to be laid out?
   options:
-    - ko: 배기량 110시시 원동기장치자전거
-      en: A 110 cc moped
+    - ko: 횡단보도
+      en: On a pedestrian crossing
       correct: true
-    - ko: 대형 승합자동차
-      en: A large bus
+    - ko: 철길 건널목
+      en: On a level crossing
       correct: true
-    - ko: 승용자동차인 택시
-      en: A car used as a taxi
-    - ko: 소형 승합자동차
-      en: A small minibus
+    - ko: 터널 안
+      en: In a tunnel
+    - ko: 다리 위
+      en: On a bridge
   explanation:
-    ko: 좌회전 차로가 둘 이상이면 그 차로들 안에서 왼쪽 차로와 오른쪽 차로의 구분을 적용합니다. 원동기장치자전거와 대형 승합자동차는 오른쪽인 2차로에서 좌회전해야 합니다. 승용자동차는 택시라도, 승합자동차는 중형 이하이면 두 차로를 모두 이용할 수 있습니다.
-    en: Where there are two or more left-turn lanes, the usual split into left and right lanes applies within them. Mopeds and large buses must therefore turn from lane 2. Cars, including taxis, and buses up to medium size may use either lane.
+    ko: 차로는 횡단보도, 교차로, 철길 건널목에는 설치할 수 없습니다. 터널 안과 다리 위는 앞지르기가 금지되는 곳이지만 차로는 설치할 수 있습니다.
+    en: Lanes may not be laid out on pedestrian crossings, in intersections or on level crossings. Overtaking is banned in tunnels and on bridges, but both may have lanes.
 
 - id: Q0013
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -309,7 +309,7 @@
   source: [act 13(4)]
   text:
     ko: 앞지르기가 금지되지 않고 반대 방향도 안전한 도로에서, 앞지르기를 위하여 도로의 좌측 부분을 통행할 수 있는 우측 부분의 폭 기준은?
-    en: Overtaking is not banned and the opposite side is clear. Below what width of the right side does the Road Traffic Act let you use the left side of the road to overtake?
+    en: Overtaking is not banned and the opposite side is clear. You may use the left side of the road to overtake if your own side is narrower than what width?
   options:
     - ko: 6미터 미만
       en: 6 metres
@@ -387,50 +387,50 @@
 
 - id: Q0020
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 14(5), rule annex 6]
+  source: [act 15(3), decree annex 8]
   text:
-    ko: 백색 실선으로 진로 변경이 금지된 구간에서 예외적으로 진로를 변경할 수 있는 경우는?
-    en: Solid white lines prohibit lane changes on a stretch of road. When may you change lanes all the same?
+    ko: 일반도로에서 운영 중인 버스전용차로를 위반하여 통행한 운전자의 범칙금으로 옳은 것은? (개인형 이동장치는 제외)
+    en: What is the on-the-spot fine for driving unlawfully in a bus lane on an ordinary road? Leave aside personal mobility devices.
   options:
-    - ko: 옆 차로에 뒤따라오는 차가 없는 경우
-      en: When nothing is coming in the next lane
-    - ko: 도로공사로 앞에 장애물이 있는 경우
-      en: When roadworks obstruct your lane
+    - ko: 승용자동차 3만 원, 원동기장치자전거 2만 원
+      en: 30,000 won in a car, 20,000 won on a moped
+    - ko: 승용자동차 4만 원, 원동기장치자전거 3만 원
+      en: 40,000 won in a car, 30,000 won on a moped
       correct: true
-    - ko: 우회전할 교차로를 뒤늦게 발견한 경우
-      en: When you notice your right turn late
-    - ko: 방향지시등을 30미터 전부터 켠 경우
-      en: When you have signalled for 30 metres
+    - ko: 승용자동차 6만 원, 원동기장치자전거 4만 원
+      en: 60,000 won in a car, 40,000 won on a moped
+    - ko: 승용자동차 9만 원, 원동기장치자전거 6만 원
+      en: 90,000 won in a car, 60,000 won on a moped
   explanation:
-    ko: 진로 변경이 금지된 곳에서는 도로의 파손이나 공사 등으로 장애물이 있을 때에만 진로를 바꿀 수 있습니다. 옆 차로가 비어 있거나 미리 신호를 했더라도 실선을 넘어서는 안 됩니다.
-    en: Where markings prohibit lane changes, the exception is an obstacle such as road damage or roadworks. An empty lane or an early signal does not entitle you to cross the solid line.
+    ko: 일반도로의 전용차로 통행 위반 범칙금은 승용자동차 4만 원, 이륜자동차와 원동기장치자전거 3만 원입니다. 승용자동차 6만 원은 고속도로 버스전용차로를 위반한 경우의 금액입니다.
+    en: Misusing a reserved lane on an ordinary road costs 40,000 won in a car and 30,000 won on a motorcycle or moped. The 60,000 won fine for a car applies to an expressway bus lane.
 
 - id: Q0021
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 19(3), rule annex 6]
   text:
-    ko: 차선이 백색 점선인 구간에서도 진로를 변경해서는 안 되는 경우는?
-    en: When is a lane change prohibited even though the lane line is a broken white line?
+    ko: 차선이 백색 점선인 구간에서의 진로 변경에 관한 설명으로 옳은 것은?
+    en: Which statement about changing lanes across a broken white line is correct?
   options:
-    - ko: 옮기려는 차로에서 오는 차의 정상적인 통행에 장애를 줄 우려가 있을 때
-      en: When it may hinder a vehicle approaching in the lane you want
+    - ko: 옮기려는 차로에서 오는 차의 정상적인 통행에 장애를 줄 우려가 있으면 할 수 없다.
+      en: You must not move over if that may hinder a vehicle approaching in that lane.
       correct: true
-    - ko: 같은 차로의 뒤차가 안전거리를 두고 따라오고 있을 때
-      en: When a vehicle is following in your lane at a safe distance
-    - ko: 옮기려는 차로의 멀리 앞쪽에 다른 차가 가고 있을 때
-      en: When there is a vehicle far ahead in the lane you want
-    - ko: 중앙분리대 건너편 차로에서 다른 차가 마주 오고 있을 때
-      en: When a vehicle is coming the other way beyond a central barrier
+    - ko: 방향지시등을 먼저 켠 차가 그 차로에서 오는 차보다 우선한다.
+      en: Signalling first gives you priority over a vehicle approaching in that lane.
+    - ko: 내 차가 옆 차로의 차보다 조금이라도 앞서 있으면 바로 할 수 있다.
+      en: You may move over as soon as you are slightly ahead of the vehicle in that lane.
+    - ko: 옮기려는 차로의 뒤차가 급제동하여 충돌을 피할 수 있는 거리이면 할 수 있다.
+      en: You may move over if the driver behind could avoid you by braking hard.
   explanation:
-    ko: 백색 점선에서는 진로를 바꿀 수 있지만, 바꾸려는 차로로 오고 있는 차의 정상적인 통행에 장애를 줄 우려가 있으면 금지됩니다. 주변에 차가 있다는 것만으로 금지되는 것은 아니며, 방향지시등을 먼저 켰다고 우선권이 생기는 것도 아닙니다.
-    en: A broken white line allows a lane change, but not one that may hinder a vehicle approaching in the lane you want. Other traffic that you will not affect is no bar, and signalling first gives you no priority.
+    ko: 백색 점선에서는 진로를 바꿀 수 있지만, 바꾸려는 차로로 오고 있는 차의 정상적인 통행에 장애를 줄 우려가 있으면 금지됩니다. 방향지시등을 먼저 켰거나 조금 앞서 있다고 우선권이 생기지 않으며, 뒤차를 급제동하게 하는 것도 통행에 장애를 주는 것입니다.
+    en: A broken white line allows a lane change, but not one that may hinder a vehicle approaching in the lane you want. Signalling first or being slightly ahead gives you no priority, and making the other driver brake hard is hindering them.
 
 - id: Q0022
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 15(3), decree annex 1]
   text:
     ko: 고속도로 외의 도로에 설치된 버스전용차로를 운영 시간 중에 통행할 수 있는 차 2가지는? (따로 고시한 경우는 제외)
-    en: Which two vehicles may use a bus lane on a city road during its operating hours, where no special notice applies?
+    en: Which two vehicles may use a bus lane during its operating hours on a road that is not an expressway, where no special notice applies?
   options:
     - ko: 6명이 타고 있는 9인승 자가용 승용자동차
       en: A private 9-seat car with six people in it
@@ -468,23 +468,23 @@
 
 - id: Q0024
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [rule annex 6, decree 9(3)]
+  source: [rule annex 6]
   text:
-    ko: 출퇴근 시간에만 운영하는 버스전용차로에 관한 설명으로 옳은 것은?
-    en: Which statement is correct about a bus lane that operates only in the rush hours?
+    ko: 출퇴근 시간에만 운영하는 버스전용차로의 경계를 표시하는 선은?
+    en: Which line marks the edge of a bus lane that operates only in the rush hours?
   options:
-    - ko: 운영 시간이 아닐 때에도 버스와 택시만 통행할 수 있다.
-      en: Outside its hours, it is still only for buses and taxis.
-    - ko: 운영 시간에도 버스가 보이지 않으면 통행할 수 있다.
-      en: During its hours, anyone may use it if no bus is in sight.
-    - ko: 운영 시간이 아닐 때에는 일반 차도 그 차로로 통행할 수 있다.
-      en: Outside its operating hours, other traffic may drive in it too.
+    - ko: 황색 단선
+      en: A single yellow line
+    - ko: 청색 복선
+      en: A double blue line
+    - ko: 청색 단선
+      en: A single blue line
       correct: true
-    - ko: 청색 복선으로 표시하여 전일제 차로와 구별한다.
-      en: A double blue line distinguishes it from an all-day lane.
+    - ko: 황색 복선
+      en: A double yellow line
   explanation:
-    ko: 전용차로제가 시행되지 않는 시간에는 전용차로 표시를 일반 차선으로 보므로 다른 차도 통행할 수 있습니다. 출퇴근 시간에만 운영하는 구간은 청색 단선으로, 그 밖의 시간까지 운영하는 구간은 복선으로 표시합니다.
-    en: Outside its operating hours, the blue line counts as an ordinary lane line and other traffic may use the lane. A rush-hour lane has a single blue line; a double line marks one that operates for longer.
+    ko: 버스전용차로의 경계는 청색 선으로 표시하며, 출퇴근 시간에만 운영하는 구간은 단선으로 설치합니다. 청색 복선은 그 밖의 시간까지 운영하는 구간을 나타냅니다.
+    en: A bus lane is edged in blue, with a single line where it operates only in the rush hours. A double blue line marks one that operates at other times as well.
 
 - id: Q0025
   classes: [C2, C1, LARGE_SPECIAL]
@@ -608,23 +608,23 @@
 
 - id: Q0031
   classes: [C2, C1, LARGE_SPECIAL]
-  source: [act 20(2)]
+  source: [act 14(3), rule 17]
   text:
-    ko: 평탄한 좁은 도로에서 운전자 혼자 탄 빈 화물자동차와 동승자를 태운 승용자동차가 마주쳤다. 진로를 양보해야 하는 차는?
-    en: On a narrow, level road, an empty lorry with only its driver aboard meets a car carrying passengers. Which must give way?
+    ko: 차의 너비가 차로의 너비보다 넓어 교통의 안전에 지장을 줄 우려가 있다. 차로가 설치된 그 도로를 통행하는 방법으로 옳은 것은?
+    en: Your vehicle is wider than the marked lanes of a road and may endanger other traffic. How may you lawfully use that road?
   options:
-    - ko: 동승자와 짐이 없는 화물자동차
-      en: The lorry, as it has no passengers or load
+    - ko: 경찰서장의 통행허가를 받고 정해진 표지를 단다.
+      en: Get a police permit and fit the required markers.
       correct: true
-    - ko: 차체가 더 작은 승용자동차
-      en: The car, as it is the smaller vehicle
-    - ko: 좁은 구간에 나중에 들어온 자동차
-      en: Whichever entered the narrow stretch later
-    - ko: 더 느린 속도로 오던 자동차
-      en: Whichever was travelling more slowly
+    - ko: 허가 없이 비상점멸등을 켜고 두 차로에 걸쳐 간다.
+      en: Straddle two lanes with hazard lights on; no permit is needed.
+    - ko: 허가 없이 통행량이 적은 심야 시간을 골라 간다.
+      en: Travel late at night when it is quiet; no permit is needed.
+    - ko: 먼저 통행하고 도착한 뒤 경찰서장에게 신고한다.
+      en: Make the journey, then report it to the police.
   explanation:
-    ko: 비탈길이 아닌 좁은 도로에서는 동승자가 없고 물건도 싣지 않은 자동차가 사람을 태웠거나 물건을 실은 자동차에 양보합니다. 차의 크기나 진입 순서는 법이 정한 기준이 아닙니다.
-    en: On a narrow road that is not a slope, a vehicle with no passengers or load gives way to one carrying people or goods. The law does not decide it by size or by who arrived first.
+    ko: 차로보다 넓어 교통의 안전이나 소통에 지장을 줄 우려가 있는 차는 출발지를 관할하는 경찰서장의 허가를 받아야 통행할 수 있고, 빨간 헝겊 표지(밤에는 반사체 표지)를 달아야 합니다. 비상점멸등을 켜거나 한산한 시간을 골라도 허가를 대신할 수 없습니다.
+    en: A vehicle that is wider than the lane and may endanger or hold up traffic needs a permit from the police chief for its place of departure. It must carry red cloth markers, or reflective ones at night. Hazard lights or a quiet hour are no substitute for the permit.
 
 - id: Q0032
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -634,14 +634,14 @@
     en: Which two are correct when overtaking in a car or on a moped (other than a personal mobility device)?
   options:
     - ko: 앞차가 느리면 좌우 중 넓은 쪽으로 통행한다.
-      en: If it is slow, pass on whichever side has more room.
+      en: Pass a slow vehicle on whichever side has more room.
     - ko: 앞차 바로 뒤까지 붙었다가 빠져나간다.
-      en: Close right up behind it before you pull out.
+      en: Close right up to the vehicle ahead before you pull out.
     - ko: 앞차의 좌측으로 통행한다.
       en: Pass on the left of the vehicle ahead.
       correct: true
     - ko: 반대 방향과 앞차 앞쪽의 교통을 함께 살핀다.
-      en: Check both oncoming traffic and the road beyond that vehicle.
+      en: Check both oncoming traffic and the road beyond the vehicle ahead.
       correct: true
   explanation:
     ko: 앞지르기는 앞차의 좌측으로 하며, 반대 방향의 교통과 앞차 앞쪽의 교통에 충분히 주의해야 합니다. 느린 차를 우측으로 앞지를 수 있는 예외는 자전거와 개인형 이동장치에만 있습니다. 앞차에 바짝 붙으면 시야가 가려져 위험합니다.
@@ -669,23 +669,23 @@
 
 - id: Q0034
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 21(4)]
+  source: [decree annex 2]
   text:
-    ko: 뒤차가 적법한 방법으로 내 차를 앞지르기 시작했다. 올바른 행동은?
-    en: The vehicle behind has begun to overtake you lawfully. What should you do?
+    ko: 뒤차에게 앞지르기를 시키려는 때의 수신호는?
+    en: Which arm signal invites the driver behind to overtake you?
   options:
-    - ko: 최고속도까지 가속하여 간격을 벌린다.
-      en: Accelerate to the limit to pull away.
-    - ko: 차로의 왼쪽으로 붙어 위험을 알린다.
-      en: Move towards the left to warn it off.
-    - ko: 앞차와의 간격을 좁혀 들어오지 못하게 한다.
-      en: Close the gap ahead so that it cannot move in.
-    - ko: 속도를 높이지 않고 진로를 유지한다.
-      en: Hold your course without speeding up.
+    - ko: 팔을 45도 밑으로 펴서 위아래로 흔든다.
+      en: Arm 45 degrees downwards, waved up and down
+    - ko: 왼팔을 수평으로 펴서 움직이지 않는다.
+      en: Left arm held level and still
+    - ko: 팔을 45도 밑으로 펴서 손바닥을 뒤로 하고 앞뒤로 흔든다.
+      en: Arm 45 degrees downwards, palm to the rear, waved back and forth
+    - ko: 팔을 수평으로 펴서 손을 앞뒤로 흔든다.
+      en: Arm held level, hand waved back and forth
       correct: true
   explanation:
-    ko: 적법하게 앞지르는 차가 있으면 속도를 높여 경쟁하거나 앞을 가로막아 방해해서는 안 됩니다. 최고속도 이내의 가속이라도 앞지르기를 방해하면 위반입니다.
-    en: You must not hinder a lawful overtake by racing the other vehicle or blocking its path. Speeding up to stop it passing is an offence even if you stay within the limit.
+    ko: 뒤차에게 앞지르기를 시키려면 오른팔이나 왼팔을 차체 밖으로 수평으로 펴서 손을 앞뒤로 흔듭니다. 팔을 45도 밑으로 펴서 손바닥을 뒤로 하고 앞뒤로 흔드는 것은 후진, 45도 밑에서 위아래로 흔드는 것은 서행 신호입니다.
+    en: To invite overtaking, hold either arm out level and wave your hand back and forth. With the arm 45 degrees downwards, waving it back and forth with the palm to the rear means reversing, and waving it up and down means slowing.
 
 - id: Q0035
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -751,23 +751,23 @@
 
 - id: Q0038
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
-  source: [act 23, act 22(2)]
+  source: [act 13(3), act 13(4)]
   text:
-    ko: 경찰공무원의 지시에 따라 차들이 줄지어 서행하고 있다. 이 줄에 합류하는 방법으로 옳은 것은?
-    en: A line of vehicles is moving slowly on a police officer's instructions. How should you join it?
+    ko: 우측 부분의 폭이 충분하고 장애물도 없는 양방향 도로이다. 가파른 비탈길의 구부러진 곳에서 도로의 중앙이나 좌측 부분을 통행할 수 있는 경우는? (앞지르기는 제외)
+    en: A two-way road bends on a steep hill. Your side is wide enough and unobstructed, and you are not overtaking. When may you use the middle or left of the road?
   options:
-    - ko: 차선이 점선인 곳에서 줄 중간에 끼어든다.
-      en: Cut in partway along, where the lane line is broken.
-    - ko: 방향지시등을 켜고 줄의 앞쪽에 끼어든다.
-      en: Signal and cut in near the front.
-    - ko: 줄의 맨 뒤에서 차례대로 따라간다.
-      en: Join at the back and wait your turn.
+    - ko: 도로반사경으로 마주 오는 차가 없는 것을 확인한 경우
+      en: When the roadside mirror shows that nothing is coming the other way
+    - ko: 경음기를 울려 반대쪽에 미리 알린 경우
+      en: When you have sounded the horn to warn oncoming traffic
+    - ko: 시·도경찰청장이 지정한 구간과 통행방법에 따르는 경우
+      en: When the police have designated that way of driving there
       correct: true
-    - ko: 줄이 완전히 멈춘 때에 차 사이로 끼어든다.
-      en: Cut in once the line has stopped.
+    - ko: 내려가는 차여서 올라오는 차보다 통행이 우선하는 경우
+      en: When you are going downhill and so have priority
   explanation:
-    ko: 법령이나 경찰공무원의 지시에 따라, 또는 위험을 방지하려고 정지하거나 서행하는 차 앞으로는 끼어들 수 없습니다. 차선이 점선이거나 방향지시등을 켰더라도 끼어들기 금지 위반이 됩니다.
-    en: You must not cut in front of vehicles that have stopped or slowed to obey the law or a police officer, or to prevent danger. A broken lane line or a turn signal does not make it lawful.
+    ko: 가파른 비탈길의 구부러진 곳에서는 시·도경찰청장이 위험을 방지하기 위하여 구간과 통행방법을 지정한 경우에 그 지정에 따라 중앙이나 좌측 부분을 통행할 수 있습니다. 마주 오는 차가 보이지 않거나 경음기를 울렸다는 것은 우측 통행의 예외가 아닙니다.
+    en: On a steep bend you may use the middle or left where the city or provincial police commissioner has designated the section and the way to drive it, to prevent danger. An empty mirror or a warning on the horn is no exception to keeping right.
 
 - id: Q0039
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -922,7 +922,7 @@
     - ko: 공주거리는 브레이크가 듣기 시작한 뒤에 간 거리이다.
       en: Thinking distance is the distance covered once the brakes bite.
     - ko: 정지거리는 공주거리와 제동거리를 합한 것이다.
-      en: It is the thinking distance plus the braking distance.
+      en: Stopping distance is thinking distance plus braking distance.
       correct: true
     - ko: 운전자가 피로하면 공주거리가 길어진다.
       en: Tiredness lengthens the thinking distance.
@@ -935,18 +935,18 @@
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [general]
   text:
-    ko: 급하게 굽은 길을 안전하게 통과하는 방법은?
-    en: What is the safe way to take a sharp bend?
+    ko: 시속 54킬로미터로 달리다가 위험을 발견하였다. 브레이크가 듣기 시작할 때까지 1초가 걸린다면 그동안 차가 나아가는 거리는?
+    en: You see a hazard while doing 54 km/h. If one second passes before the brakes begin to act, how far do you travel in that time?
   options:
-    - ko: 속도를 유지하다가 가장 많이 굽은 곳에서 세게 제동한다.
-      en: Keep your speed, then brake hard at the tightest point.
-    - ko: 원심력을 이겨 내도록 가속하면서 들어간다.
-      en: Accelerate into it to overcome the outward pull.
-    - ko: 굽은 길에 들어가기 전 직선 구간에서 충분히 감속한다.
-      en: Slow down well on the straight, before you enter the bend.
+    - ko: 약 5미터
+      en: About 5 metres
+    - ko: 약 9미터
+      en: About 9 metres
+    - ko: 약 15미터
+      en: About 15 metres
       correct: true
-    - ko: 기어를 중립에 놓고 탄력으로 통과한다.
-      en: Select neutral and coast through it.
+    - ko: 약 27미터
+      en: About 27 metres
   explanation:
-    ko: 차를 바깥쪽으로 밀어내는 원심력은 속도의 제곱에 비례하므로 굽은 길에 들어가기 전에 속도를 줄여야 합니다. 도는 도중에 세게 제동하면 타이어가 접지력을 잃고 미끄러지기 쉽습니다.
-    en: The outward force on a bend grows with the square of your speed, so slow down before you reach it. Braking hard while turning can make the tyres lose their grip.
+    ko: 시속을 3.6으로 나누면 1초에 가는 거리가 나오므로, 시속 54킬로미터에서는 1초에 15미터를 갑니다. 실제로 멈추려면 여기에 제동거리가 더해지므로 5미터나 9미터의 여유로는 브레이크가 듣기도 전에 부딪칩니다.
+    en: Divide km/h by 3.6 to get metres per second, so at 54 km/h you cover 15 metres each second. Braking distance comes on top of that, and a gap of 5 or 9 metres would be gone before the brakes even acted.
