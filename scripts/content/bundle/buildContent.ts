@@ -3,7 +3,7 @@ import { join, relative, sep } from 'node:path';
 import type { Places } from '../places';
 import { messageOf, Refusal, refuse } from '../problems';
 import type { Problem } from '../problems';
-import { assetName } from '../source/pictureFiles';
+import { assetName, filesIn } from '../source/pictureFiles';
 import { placeOf, readBank } from '../source/readBank';
 import { readGuide } from '../source/readGuide';
 import type { BankSettings, SourceBank } from '../source/types';
@@ -21,6 +21,12 @@ function requireNoOlder({ version, origin }: BankSettings, data: string): void {
   const least = bundled.version + (bundled.origin === origin ? 0 : 1);
   if (version < least)
     refuse('bank.yaml', `version must be ${least} or more, as the bundled bank is at ${bundled.version}`);
+}
+
+/** The build removes pictures that no question shows, which must never reach a folder of someone's own. */
+function requireBuiltFolder(pictures: string): void {
+  const names = filesIn(pictures);
+  if (names.length > 0 && !names.includes('index.ts')) refuse(pictures, 'holds files that no build wrote');
 }
 
 async function renderStale(bank: SourceBank, data: string, problems: Problem[]): Promise<Map<string, Buffer>> {
@@ -49,6 +55,8 @@ function manifestOf(bank: SourceBank, places: Places): Manifest {
 /** Writes nothing if a question is broken, unless `skipBroken` says to bundle the rest. */
 export async function buildContent(places: Places, skipBroken = false): Promise<BuildReport> {
   const { bank: read, problems } = readBank(places.bank);
+  const pictures = join(places.data, 'pictures');
+  requireBuiltFolder(pictures);
   requireNoOlder(read.settings, places.data);
   const rendered = await renderStale(read, places.data, problems);
   if (problems.length > 0 && !skipBroken) throw new Refusal(problems);
@@ -58,11 +66,10 @@ export async function buildContent(places: Places, skipBroken = false): Promise<
   const bank = { ...read, questions };
   const files = textFiles(bank, readGuide(places.guide));
 
-  const pictures = join(places.data, 'pictures');
   mkdirSync(pictures, { recursive: true });
   mkdirSync(join(places.data, 'json'), { recursive: true });
-  for (const [file, bytes] of rendered) writeFileSync(join(pictures, assetName(file)), bytes);
   for (const [path, text] of files) writeFileSync(join(places.data, path), text);
+  for (const [file, bytes] of rendered) writeFileSync(join(pictures, assetName(file)), bytes);
   for (const asset of orphanAssets(bank, places.data)) rmSync(join(pictures, asset));
   writeFileSync(join(places.data, MANIFEST_FILE), `${JSON.stringify(manifestOf(bank, places), null, 2)}\n`);
   return { questions: questions.length, pictures: shownFiles(bank).length, rendered: rendered.size, skipped: problems };

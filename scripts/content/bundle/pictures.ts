@@ -5,7 +5,7 @@ import { assetName, filesIn } from '../source/pictureFiles';
 import type { SourceBank } from '../source/types';
 import { readManifest } from './manifest';
 
-export const RENDERING = { width: 1200, height: 900, colours: 64, jpegQuality: 85 };
+export const RENDERING = { width: 1200, height: 900, paletteQuality: 95, jpegQuality: 85 };
 
 export function shownFiles({ questions }: SourceBank): string[] {
   return [...new Set(questions.flatMap(({ picture }) => picture?.file ?? []))].sort();

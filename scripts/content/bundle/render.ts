@@ -12,7 +12,7 @@ async function renderDrawing(svg: string): Promise<Buffer> {
   });
   return sharp(pixels, { raw: { width, height, channels: 4 } })
     .removeAlpha()
-    .png({ palette: true, colours: RENDERING.colours, dither: 0 })
+    .png({ palette: true, quality: RENDERING.paletteQuality, dither: 0, compressionLevel: 9 })
     .toBuffer();
 }
 

@@ -74,5 +74,6 @@ export function readBank(folder: string): { bank: SourceBank; problems: Problem[
     if (cause) problems.push({ where: placeOf(question), cause });
     else byId.set(question.id, question);
   }
+  if (byId.size === 0) problems.push({ where: shortPath(folder), cause: 'has no questions' });
   return { bank: { settings, questions: [...byId.values()], pictures }, problems };
 }

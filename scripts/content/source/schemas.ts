@@ -1,5 +1,5 @@
 import { array, boolean, number, string } from 'yup';
-import type { AnySchema } from 'yup';
+import type { AnySchema, TestContext } from 'yup';
 import { LANGUAGES } from '../../../src/domain/bank';
 import { citationList, classList, fields, listOf, MISSING, text, wording } from './fields';
 import type { BankSettings } from './types';
@@ -20,7 +20,8 @@ export const settingsSchema = fields({
     .test(
       'both',
       '${path} must be ko and en',
-      (languages, { parent }) => parent.origin === 'licensed' || languages?.length === LANGUAGES.length,
+      (languages: unknown[] | undefined, { parent }: TestContext) =>
+        parent.origin === 'licensed' || languages?.length === LANGUAGES.length,
     ),
   topics: listOf(
     fields({
