@@ -1,0 +1,19 @@
+import type { Card } from '../../bank';
+import type { Mode } from '../../history';
+
+/** A blank of a submitted mock is passed as wrong. `day` may step backwards if the clock was changed. */
+export type Outcome = { card: Card; day: number; isCorrect: boolean; isBlank?: boolean; mode?: Mode };
+
+export type Forecast = {
+  /** What must still be answered before the figures are worth showing; null when ready. */
+  missing: { questions: number; topics: number } | null;
+  /** Of passing the next mock, from 0 to 1. */
+  chance: number;
+  /** In points, unrounded. */
+  expected: number;
+  /** `low` and `high` are whole scores, both inside the central 80%. */
+  low: number;
+  high: number;
+  /** Points that each topic is likely to cost, by topic id. They add up to 100 − `expected`. */
+  stakes: Map<string, number>;
+};
