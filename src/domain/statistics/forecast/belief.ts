@@ -14,6 +14,11 @@ export const STARTING_BELIEFS = {
   fading: { mean: -0.2, variance: 0.02 },
 } as const satisfies Record<string, Belief>;
 
+/** A literal, because spread copies made the pass over the history slower in V8. */
+export function copyOf({ mean, variance }: Belief): Belief {
+  return { mean, variance };
+}
+
 /** The less sure the log-odds, the nearer the chance stays to a half. */
 export function chanceOf(mean: number, variance: number): number {
   return 1 / (1 + Math.exp(-mean / Math.sqrt(1 + (Math.PI / 8) * variance)));

@@ -3,7 +3,7 @@ import { REAL_EXAM } from '../../scoring';
 /** The weight of a mock against the one after it. */
 const CARRIED = 0.7;
 /** How far the next mock's blanks may stray, as a share of the usual number. */
-const SWING = 0.25;
+const SWING = 0.15;
 
 /**
  * The share of recent mock questions left blank. It is kept apart from what the learner knows, because time runs out

@@ -8,7 +8,7 @@ const SWING = { start: 0.15, weight: 60, least: 0.02 };
 /** Good and bad days. It learns how far this learner swings, so that a steady one gets a narrower range. */
 export class Form {
   readonly now: Belief = { mean: 0, variance: SWING.start };
-  private readonly atStart: Belief = { ...this.now };
+  private readonly atStart: Belief = { mean: 0, variance: SWING.start };
   private swing = SWING.start;
   private swingSum = SWING.start * SWING.weight;
   private swingWeight = SWING.weight;

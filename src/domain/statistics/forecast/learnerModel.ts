@@ -1,7 +1,7 @@
 import type { Card } from '../../bank';
 import { sumOf } from '../../collections';
 import { REAL_EXAM } from '../../scoring';
-import { chanceOf, revise, STARTING_BELIEFS, type Belief } from './belief';
+import { chanceOf, copyOf, revise, STARTING_BELIEFS, type Belief } from './belief';
 import { BlankRate } from './blankRate';
 import { Form } from './form';
 import type { Outcome } from './types';
@@ -12,6 +12,8 @@ const DRIFT_PER_DAY = 0.003;
 const DRIFT_PER_SURPRISE = 0.1;
 /** Further answers in a row from one topic are a drill, which says nothing of the other topics. */
 const LONGEST_MIXED_RUN = 2;
+/** Doing better on questions met before is partly memory, so unseen questions get only this share of the change. */
+const SHARE_FOR_UNSEEN = 0.5;
 /** Whatever a history suggests, time away never helps. */
 const SLOWEST_FADING = -0.05;
 
@@ -23,12 +25,12 @@ type Estimate = { chances: number[]; rate: number; doubt: number };
 
 /** The log-odds of a right answer are a sum of beliefs about the learner, each revised answer by answer. */
 export class LearnerModel {
-  private readonly level: Belief = { ...STARTING_BELIEFS.level };
-  private readonly unseen: Belief = { ...STARTING_BELIEFS.unseen };
-  private readonly lastWrong: Belief = { ...STARTING_BELIEFS.lastWrong };
-  private readonly lastRight: Belief = { ...STARTING_BELIEFS.lastRight };
-  private readonly practice: Belief = { ...STARTING_BELIEFS.practice };
-  private readonly fading: Belief = { ...STARTING_BELIEFS.fading };
+  private readonly level: Belief = copyOf(STARTING_BELIEFS.level);
+  private readonly unseen: Belief = copyOf(STARTING_BELIEFS.unseen);
+  private readonly lastWrong: Belief = copyOf(STARTING_BELIEFS.lastWrong);
+  private readonly lastRight: Belief = copyOf(STARTING_BELIEFS.lastRight);
+  private readonly practice: Belief = copyOf(STARTING_BELIEFS.practice);
+  private readonly fading: Belief = copyOf(STARTING_BELIEFS.fading);
   private readonly form = new Form();
   private readonly blanks = new BlankRate();
   private readonly topics = new Map<string, Belief>();
@@ -38,6 +40,7 @@ export class LearnerModel {
   private answersInSitting = 0;
   private runTopic: Belief | null = null;
   private runLength = 0;
+  private levelGainInRun = 0;
 
   /** With a single topic, that topic's strength is the level itself. */
   constructor(hasTopics: boolean) {
@@ -96,8 +99,7 @@ export class LearnerModel {
     const form = this.form.now;
     this.runLength = this.hasTopics && question.topic === runTopic ? this.runLength + 1 : 1;
     this.runTopic = question.topic;
-    // The level stands still during a drill, so the topic has to take on its doubt.
-    if (this.runLength === LONGEST_MIXED_RUN + 1) question.topic.variance += level.variance;
+    if (this.runLength === LONGEST_MIXED_RUN + 1) this.startDrill(question.topic);
     const general = this.runLength > LONGEST_MIXED_RUN ? 0 : 1;
 
     const faded = this.fadedOf(question);
@@ -106,13 +108,25 @@ export class LearnerModel {
     const noise = chance * (1 - chance);
     const surprise = ((isCorrect ? 1 : 0) - chance) / (1 + noise * variance);
     const information = noise / (1 + noise * variance);
+    const levelStep = general * level.variance * surprise;
+    this.levelGainInRun = (this.runLength === 1 ? 0 : this.levelGainInRun) + levelStep;
+    if (question.day !== null) this.unseen.mean -= (1 - SHARE_FOR_UNSEEN) * levelStep;
     revise(level, general, surprise, information);
     revise(form, general, surprise, information);
     revise(question.topic, 1, surprise, information);
-    revise(question.group, 1, surprise, information);
+    revise(question.group, question.day === null ? general : 1, surprise, information);
     revise(this.practice, question.practised, surprise, information);
     revise(this.fading, faded, surprise, information);
     if (this.fading.mean > SLOWEST_FADING) this.fading.mean = SLOWEST_FADING;
+  }
+
+  /** The drill's first answers moved the level. The better that was known already, the more goes to the topic instead. */
+  private startDrill(topic: Belief): void {
+    const returned = this.levelGainInRun * (1 - this.level.variance / STARTING_BELIEFS.level.variance);
+    this.level.mean -= returned;
+    topic.mean += returned;
+    // The level stands still during a drill, so the topic has to take on its doubt.
+    topic.variance += this.level.variance;
   }
 
   private logOddsOf({ topic, group, practised }: Question, faded: number): number {
@@ -133,7 +147,7 @@ export class LearnerModel {
     const known = this.questions.get(id);
     if (known) return known;
     const topic =
-      this.topics.get(topicId) ?? (this.hasTopics ? { ...STARTING_BELIEFS.topic } : { mean: 0, variance: 0 });
+      this.topics.get(topicId) ?? (this.hasTopics ? copyOf(STARTING_BELIEFS.topic) : { mean: 0, variance: 0 });
     const question = { topic, group: this.unseen, day: null, daysRight: 0, practised: 0 };
     this.topics.set(topicId, topic);
     this.questions.set(id, question);
