@@ -47,7 +47,7 @@
     en: When does a driver not have to report an accident to the police?
   options:
     - ko: 중상을 입은 사람이 있으나 종합보험에 가입되어 있는 경우
-      en: Someone is seriously hurt, but the driver has comprehensive insurance.
+      en: Someone is seriously hurt, but the driver is fully insured.
     - ko: 차만 손괴된 것이 분명하고 위험 방지와 소통 조치를 한 경우
       en: Clearly only vehicles are damaged, and the road is made safe and clear.
       correct: true

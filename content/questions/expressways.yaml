@@ -31,7 +31,7 @@
     - ko: 적재중량 1톤 화물자동차
       en: A lorry with a 1-tonne load capacity
     - ko: 45인승 승합자동차
-      en: A coach with 45 seats
+      en: A bus with 45 seats
     - ko: 특수자동차
       en: A special vehicle, such as a tractor unit
       correct: true
@@ -207,7 +207,7 @@
   source: [act 60(1)]
   text:
     ko: 정체된 고속도로에서 일반 승용자동차가 갓길로 통행할 수 있는 경우는?
-    en: When may an ordinary car drive on the hard shoulder of a congested expressway?
+    en: When may an ordinary car drive on the shoulder of a congested expressway?
   options:
     - ko: 바로 앞의 나들목으로 빠져나가려는 경우
       en: When it is leaving at the exit just ahead
@@ -235,7 +235,7 @@
     - ko: 가속차로의 끝에 다다른 승용자동차
       en: A car at the end of the acceleration lane
     - ko: 승객을 태운 고속버스
-      en: An express coach carrying passengers
+      en: An express bus carrying passengers
     - ko: 짐이 무거워 가속이 느린 화물자동차
       en: A heavy lorry that is slow to accelerate
   explanation:
@@ -257,7 +257,7 @@
       en: Ordinary vehicles may do none of them on either road.
       correct: true
     - ko: 정체가 심하면 중앙분리대가 열린 곳으로 횡단할 수 있다.
-      en: In a long jam, you may cross at a gap in the central barrier.
+      en: In a long jam, you may cross at a gap in the central reservation.
   explanation:
     ko: 고속도로뿐 아니라 자동차전용도로에서도 횡단·유턴·후진이 금지되며, 갓길에서의 짧은 후진도 위반입니다. 예외는 위험 방지나 사고 응급조치를 위하여 반드시 필요한 긴급자동차와 도로 작업차뿐입니다.
     en: All three are banned on motor-vehicle-only roads as well as expressways, and that includes a short reverse on the shoulder. The only exceptions are emergency and road maintenance vehicles that must do so to remove a danger or deal with an accident.
@@ -409,7 +409,7 @@
   source: [act 37(1), decree 19(2)]
   text:
     ko: 밤에 고장으로 부득이하게 도로에 승용자동차를 세워 둘 때 법령상 켜야 하는 등화는?
-    en: A breakdown forces you to leave your car standing on the road at night. Which lamps does the law require?
+    en: A breakdown forces you to leave your car standing on the road at night. Which lights does the law require?
   options:
     - ko: 전조등과 번호등
       en: Headlights and number plate light

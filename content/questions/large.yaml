@@ -86,17 +86,17 @@
     en: Under the Road Traffic Act, whose permit do you need to carry a load that exceeds the safety limits?
   options:
     - ko: 도착지를 관할하는 경찰서장
-      en: The police station chief for the destination
+      en: The local police chief for the destination
     - ko: 차를 등록한 곳의 시장·군수
       en: The mayor of the place where the lorry is registered
     - ko: 운전자 주소지의 시·도경찰청장
       en: The police commissioner for the driver's home province
     - ko: 출발지를 관할하는 경찰서장
-      en: The police station chief for the place of departure
+      en: The local police chief for the place of departure
       correct: true
   explanation:
     ko: 승차 인원, 적재중량, 적재용량의 안전기준을 넘어 운행하려면 출발지를 관할하는 경찰서장의 허가를 받아야 합니다. 운행을 시작하는 곳이 기준이며 도착지나 차의 등록지는 관계없습니다.
-    en: A permit to exceed the limits on passengers, weight or size comes from the chief of the police station covering the place of departure. The destination and the place of registration do not matter.
+    en: A permit to exceed the limits on passengers, weight or size comes from the local police chief for the place of departure. The destination and the place of registration do not matter.
 
 - id: Q1106
   classes: [C2, C1, LARGE_SPECIAL]
@@ -111,7 +111,7 @@
       en: A load cannot be divided to fit within the limits.
       correct: true
     - ko: 명절에 승객이 몰려 고속버스의 승차정원을 넘는 경우
-      en: A holiday rush leaves an express coach short of seats.
+      en: A holiday rush leaves an express bus short of seats.
     - ko: 제설작업을 위하여 부득이 화물자동차의 승차정원을 넘는 경우
       en: Snow clearing makes it necessary to carry extra workers in a lorry.
       correct: true
@@ -210,7 +210,7 @@
     - ko: 배차 시간이 늦으면 출발하면서 문을 닫는다.
       en: Close the doors while moving off if you are running late.
     - ko: 전세버스에서는 승객 모두가 동의하면 춤을 추게 두고 운행한다.
-      en: On a chartered coach, let passengers dance if they all agree.
+      en: On a chartered bus, let passengers dance if they all agree.
     - ko: 타고 내리는 승객이 떨어지지 않도록 문을 정확히 닫고 출발한다.
       en: Close the doors properly before moving off, so that nobody falls.
       correct: true
@@ -309,7 +309,7 @@
     en: On an ordinary road with four lanes each way, which two vehicles must keep to the rightmost lane?
   options:
     - ko: 승객을 태운 45인승 전세버스
-      en: A 45-seat coach carrying passengers
+      en: A 45-seat bus carrying passengers
     - ko: 화약류를 운반하는 화물자동차
       en: A lorry carrying explosives
       correct: true
@@ -327,7 +327,7 @@
   source: [decree 19(1)]
   text:
     ko: 밤에 도로에서 견인되는 차가 켜야 하는 등화를 모두 나열한 것은?
-    en: Which is the full list of lamps that a vehicle being towed must show at night?
+    en: Which is the full list of lights that a vehicle being towed must show at night?
   options:
     - ko: 전조등, 미등, 차폭등
       en: Headlights, tail lights and side lights

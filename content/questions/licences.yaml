@@ -341,14 +341,14 @@
       en: 30 days
   explanation:
     ko: 취소나 정지처분을 받으면 7일 이내에 주소지를 관할하는 시·도경찰청장에게 면허증을 반납하여야 합니다. 10일은 범칙금의 1차 납부기간입니다.
-    en: The licence must be handed in within 7 days to the provincial police chief for your address. Ten days is the first deadline for paying an on-the-spot fine.
+    en: The licence must be handed in within 7 days to the provincial police commissioner for your address. Ten days is the first deadline for paying an on-the-spot fine.
 
 - id: Q0618
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
   source: [act 94(1), act 94(3)]
   text:
     ko: 운전면허 취소·정지처분에 이의가 있는 사람은 처분을 받은 날부터 며칠 이내에 시·도경찰청장에게 이의를 신청할 수 있는가?
-    en: Within how many days of a licence revocation or suspension may you lodge an objection with the provincial police chief?
+    en: Within how many days of a licence revocation or suspension may you lodge an objection with the provincial police commissioner?
   options:
     - ko: 14일
       en: 14 days
@@ -785,7 +785,7 @@
     - ko: 안전지대
       en: A safety zone
     - ko: 길가장자리구역
-      en: A roadside zone
+      en: A roadside strip
       correct: true
     - ko: 보행자전용도로
       en: A pedestrian-only road
@@ -793,7 +793,7 @@
       en: A pedestrian-priority road
   explanation:
     ko: 보도가 따로 없는 도로의 가장자리에 보행자를 위해 경계를 표시한 부분은 길가장자리구역입니다. 안전지대는 도로를 횡단하는 보행자나 통행하는 차마의 안전을 위한 부분이고, 보행자전용도로는 도로 전체를 보행자만 다니게 한 것입니다.
-    en: That strip is a roadside zone. A safety zone protects people crossing the road or passing traffic, and a pedestrian-only road is a whole road reserved for pedestrians.
+    en: That strip is a roadside strip. A safety zone protects people crossing the road or passing traffic, and a pedestrian-only road is a whole road reserved for pedestrians.
 
 - id: Q0640
   classes: [MOPED, C2, C1, LARGE_SPECIAL]

@@ -489,7 +489,7 @@
   source: [act 13(6), bicycle-act 3]
   text:
     ko: 통행을 허용하는 안전표지가 없어도 자동차와 일반 원동기장치자전거가 다닐 수 있는 자전거도로는?
-    en: Which kind of cycle route may cars and ordinary mopeds use without a sign allowing them to?
+    en: Which kind of cycle path may cars and ordinary mopeds use without a sign allowing them to?
   options:
     - ko: 자전거 우선도로
       en: A bicycle-priority road
@@ -502,7 +502,7 @@
       en: A shared cycle and pedestrian path
   explanation:
     ko: 자전거 우선도로는 자전거와 다른 차가 함께 다니도록 노면에 표시한 도로입니다. 그 밖의 자전거도로는 안전표지로 허용된 곳이 아니면 자동차나 일반 원동기장치자전거가 통행할 수 없습니다.
-    en: A bicycle-priority road is marked for bicycles and other vehicles to share. Cars and ordinary mopeds must keep off every other kind of cycle route unless a sign allows them on.
+    en: A bicycle-priority road is marked for bicycles and other vehicles to share. Cars and ordinary mopeds must keep off every other kind of cycle path unless a sign allows them on.
 
 - id: Q0926
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -528,8 +528,8 @@
   classes: [MOPED]
   source: [act 50(3), act 160(3), decree annex 6, decree annex 8]
   text:
-    ko: 배기량 110시시 원동기장치자전거의 운전자가 안전모를 쓰지 않은 모습이 단속 장비에 찍혔으나 운전자를 확인할 수 없다. 차의 사용자에게 부과되는 과태료는?
-    en: A camera records someone riding a 110 cc moped without a helmet, but the rider cannot be identified. What administrative fine does the keeper of the moped receive?
+    ko: 배기량 110시시 원동기장치자전거의 운전자가 안전모를 쓰지 않은 모습이 단속 장비에 찍혔으나 운전자에게 범칙금 통고처분을 할 수 없다. 차의 사용자에게 부과되는 과태료는?
+    en: A camera records someone riding a 110 cc moped without a helmet, but no on-the-spot fine can be served on the rider. What administrative fine does the keeper of the moped receive?
   options:
     - ko: 1만 원
       en: 10,000 won
@@ -569,21 +569,21 @@
   source: [act 37(1), decree 19(1)]
   text:
     ko: 밤에 배기량 100시시 원동기장치자전거를 운행할 때 켜야 하는 등화로 법령에 정해진 것 2가지는?
-    en: Which two lamps does the law require on a 100 cc moped ridden at night?
+    en: Which two lights does the law require on a 100 cc moped ridden at night?
   options:
     - ko: 비상점멸등
       en: The hazard lights
     - ko: 안개등
-      en: A fog lamp
+      en: A fog light
     - ko: 전조등
-      en: The headlamp
+      en: The headlight
       correct: true
     - ko: 미등
-      en: The tail lamp
+      en: The tail light
       correct: true
   explanation:
     ko: 원동기장치자전거는 밤에 운행할 때 전조등과 미등을 켜야 합니다. 전조등만으로는 뒤차가 알아보기 어렵고, 비상점멸등과 안개등은 운행 중 켜야 하는 등화가 아닙니다.
-    en: A moped must show its headlamp and tail lamp at night. A headlamp alone does not show you to traffic behind, and hazard lights and fog lamps are not among the required lamps.
+    en: A moped must show its headlight and tail light at night. A headlight alone does not show you to traffic behind, and hazard lights and fog lights are not among the required lights.
 
 - id: Q0930
   classes: [MOPED, C2, C1, LARGE_SPECIAL]

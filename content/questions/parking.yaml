@@ -355,13 +355,13 @@
     - ko: 견인을 결정한 지방자치단체가 부담한다.
       en: The local authority that ordered the tow
     - ko: 차의 사용자가 과태료나 범칙금과 별도로 부담한다.
-      en: Its owner or keeper pays them, in addition to any fine
+      en: Its keeper pays them, in addition to any fine
       correct: true
     - ko: 당일에 차를 찾아가면 경찰서가 부담한다.
       en: The police, if it is collected on the same day
   explanation:
     ko: 주차위반 차의 이동·보관·공고 등에 든 비용은 소유자나 관리를 위탁받은 사람, 곧 차의 사용자가 부담합니다. 이 비용은 과태료나 범칙금에 포함되지 않으며, 차를 돌려받을 때 따로 징수됩니다.
-    en: The costs of removing and storing the vehicle fall on its owner or the person entrusted with it. They are not part of the fine, and are collected separately when the vehicle is returned.
+    en: The costs of removing and storing the vehicle fall on its keeper, meaning the owner or the person entrusted with it. They are not part of the fine, and are collected separately when the vehicle is returned.
 
 - id: Q1219
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -381,7 +381,7 @@
       en: 6 months
   explanation:
     ko: 반환에 필요한 조치나 공고를 한 날부터 1개월 이내에 반환을 요구하지 않으면 그 차를 매각하거나 폐차할 수 있습니다. 14일은 사용자나 운전자를 알 수 없을 때 게시판에 공고하는 기간입니다.
-    en: The vehicle may be sold or scrapped if it is not claimed within one month of the notification or public notice. Fourteen days is how long a notice is posted when the owner or driver cannot be identified.
+    en: The vehicle may be sold or scrapped if it is not claimed within one month of the notification or public notice. Fourteen days is how long a notice is posted when the keeper or driver cannot be identified.
 
 - id: Q1220
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -418,7 +418,7 @@
       en: If it is uncollected after 24 hours, a registered letter says where it is.
       correct: true
     - ko: 사용자가 먼저 문의하기 전에는 보관장소를 알리지 않는다.
-      en: Its location is not given out until the owner asks.
+      en: Its location is not given out until the keeper asks.
   explanation:
     ko: 차를 견인하면 그 차가 있던 곳에 견인 사실과 보관장소를 표시합니다. 24시간이 지나도 인수하지 않으면 사용자나 운전자에게 보관장소 등을 등기우편으로 통지하며, 이 시간이 지났다고 등록이 말소되는 것은 아닙니다.
-    en: A notice is left at the spot, saying that the vehicle was towed and where it is kept. If it is not collected within 24 hours, the owner or driver is told by registered post; its registration is not cancelled at that point.
+    en: A notice is left at the spot, saying that the vehicle was towed and where it is kept. If it is not collected within 24 hours, the keeper or driver is told by registered post; its registration is not cancelled at that point.

@@ -698,7 +698,7 @@
     - ko: 대형마트
       en: A large supermarket
     - ko: 고속버스 터미널
-      en: An express coach terminal
+      en: An express bus terminal
     - ko: 노인복지시설
       en: A welfare facility for older people
       correct: true
@@ -808,7 +808,7 @@
       en: 120,000 won
   explanation:
     ko: 어린이통학버스 특별보호 위반의 범칙금은 승용자동차 9만 원, 승합자동차 10만 원, 이륜자동차 6만 원입니다. 승용자동차의 일반적인 신호 위반 범칙금인 6만 원보다 무겁습니다.
-    en: Breaking the special protection of school buses costs 90,000 won in a car, 100,000 won in a van or bus and 60,000 won on a motorcycle. For a car this is more than the usual 60,000 won for running a red light.
+    en: Breaking the special protection of school buses costs 90,000 won in a car, 100,000 won in a bus or minibus and 60,000 won on a motorcycle. For a car this is more than the usual 60,000 won for running a red light.
 
 - id: Q0141
   classes: [C2, C1, LARGE_SPECIAL]
@@ -940,7 +940,7 @@
     en: Your light turns green while an older person is still walking slowly over the crossing in front of you. What should you do?
   options:
     - ko: 보행 신호가 끝났으므로 경음기로 재촉한다.
-      en: Sound the horn, as the pedestrian signal has ended.
+      en: Sound the horn, as the pedestrian light has changed.
     - ko: 노인이 횡단보도를 다 건널 때까지 멈춘 채 기다린다.
       en: Stay where you are until the person has finished crossing safely.
       correct: true

@@ -77,7 +77,7 @@
       en: I am going to change lanes.
   explanation:
     ko: 제동등을 깜박이는 것은 서행 신호이고, 제동등을 켜는 것은 정지 신호입니다. 후진은 후진등으로, 진로 변경은 방향지시등으로 알리며, 앞질러 가라는 신호는 팔로 합니다.
-    en: Flashing the brake lights signals that the driver is going to drive slowly, while steady brake lights signal stopping. Reversing is shown by the reversing lamps, a lane change by an indicator, and an invitation to overtake by arm.
+    en: Flashing the brake lights signals that the driver is going to drive slowly, while steady brake lights signal stopping. Reversing is shown by the reversing lights, a lane change by an indicator, and an invitation to overtake by arm.
 
 - id: Q0205
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -112,8 +112,8 @@
       en: Reverse to behind the stop line.
     - ko: 도로 가장자리에 차를 세워라.
       en: Pull over at the edge of the road.
-    - ko: 가리키는 방향으로 진행하라.
-      en: Go on in the direction shown.
+    - ko: 진행하라.
+      en: Go ahead.
       correct: true
   explanation:
     ko: 팔을 수평으로 올려 가리킨 뒤 손을 턱 앞이나 머리 뒤로 치켜드는 동작을 반복하는 것은 진행 신호입니다. 정지 신호는 손을 머리보다 높이 올려 세우고 손바닥을 상대에게 보이는 동작입니다.
@@ -360,7 +360,7 @@
       en: Wherever there is an unprotected left turn sign
   explanation:
     ko: 좌회전은 미리 중앙선을 따라 서행하면서 교차로의 중심 안쪽을 이용하는 것이 원칙입니다. 중심 바깥쪽은 시·도경찰청장이 교차로의 상황에 따라 지정한 곳에서 통과할 수 있으며, 신호의 유무나 정체는 예외 사유가 아닙니다.
-    en: The rule is to approach slowly along the centre line and pass inside the centre of the intersection. You may pass outside it where the city or provincial police commissioner has so designated. The type of signal or a queue makes no exception.
+    en: The rule is to approach slowly along the centre line and pass inside the centre of the intersection. You may pass outside it where the provincial police commissioner has so designated. The type of signal or a queue makes no exception.
 
 - id: Q0219
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -739,7 +739,7 @@
       en: Get passengers clear at once and alert railway staff or the police.
       correct: true
     - ko: 먼저 보험회사에 연락하고 차 옆에서 견인차를 기다린다.
-      en: Call your insurer first and wait by the vehicle for a tow truck.
+      en: Call your insurer first and wait by the vehicle for a recovery vehicle.
     - ko: 승객을 태운 채 비상점멸등을 켜고 시동을 계속 걸어 본다.
       en: Keep passengers aboard, put the hazard lights on and try to restart.
     - ko: 고장 원인을 살펴보고 경보기가 울리면 승객을 대피시킨다.
@@ -847,4 +847,4 @@
       correct: true
   explanation:
     ko: 방향 전환과 진로 변경뿐 아니라 서행, 정지, 후진할 때에도 신호를 해야 하며, 제동등이나 후진등이 그 신호가 됩니다. 그대로 직진하거나 같은 차로에서 가속할 때의 신호는 정해져 있지 않습니다.
-    en: Besides turns and lane changes, you must signal when slowing, stopping or reversing, which the brake and reversing lamps can do for you. No signal is laid down for going straight on or speeding up.
+    en: Besides turns and lane changes, you must signal when slowing, stopping or reversing, which the brake and reversing lights can do for you. No signal is laid down for going straight on or speeding up.

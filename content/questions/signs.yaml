@@ -219,7 +219,7 @@
     - ko: 도로가 Y자형 교차로로 갈라지는 곳
       en: Before the road splits at a Y-junction
     - ko: 좌회전과 우회전만 할 수 있는 곳
-      en: Before a junction with only left and right turns
+      en: Before an intersection with only left and right turns
   explanation:
     ko: 양측방통행표지는 편도 2차로 이상의 도로에서 차로 중간에 장애물이 있어 그 양쪽으로 통행해야 할 때 설치합니다. 화살표가 둘 다 위를 향하므로 양쪽 모두 같은 방향입니다. 중앙분리대시작표지는 화살표 하나가 아래를 향합니다.
     en: This sign warns that traffic in your direction passes on both sides of an obstacle between the lanes. Both arrowheads point up, so both sides go your way. On the central reservation sign, one arrow points down.
@@ -513,17 +513,17 @@
     en: What does this sign mean?
   options:
     - ko: 화물자동차의 통행을 금지한다.
-      en: Goods vehicles may not use the road.
+      en: Lorries may not use the road.
       correct: true
     - ko: 화물자동차의 주차를 금지한다.
-      en: Goods vehicles may not park.
+      en: Lorries may not park.
     - ko: 위험물을 실은 차의 통행만 금지한다.
       en: Only vehicles with dangerous loads are banned.
     - ko: 화물을 싣고 내리는 것을 금지한다.
       en: Loading and unloading are not allowed.
   explanation:
     ko: 화물자동차통행금지표지는 짐을 실었는지와 관계없이 화물자동차의 통행을 금지합니다. 필요하면 구간, 기간, 총중량 등을 보조표지로 밝힙니다. 위험물적재차량 통행금지표지는 차 위에 불꽃 모양이 그려져 있습니다.
-    en: This sign bans goods vehicles, loaded or not. A plate may add details such as the stretch, the period or a gross weight. The sign for dangerous loads shows a burst of flame above the vehicle.
+    en: This sign bans lorries, loaded or not. A plate may add details such as the stretch, the period or a gross weight. The sign for dangerous loads shows a burst of flame above the vehicle.
 
 - id: Q0422
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -537,15 +537,15 @@
     ko: 다음 안전표지가 통행을 금지하는 차 2가지는?
     en: Which two vehicles does this sign ban?
   options:
-    - ko: 배기량 250cc인 이륜자동차
+    - ko: 배기량 250시시인 이륜자동차
       en: A 250 cc motorcycle
       correct: true
     - ko: 페달로만 움직이는 자전거
       en: A bicycle driven by pedals alone
-    - ko: 배기량 50cc인 원동기장치자전거
+    - ko: 배기량 50시시인 원동기장치자전거
       en: A 50 cc moped
       correct: true
-    - ko: 배기량 1,000cc 미만인 경형 승용자동차
+    - ko: 배기량 1,000시시 미만인 경형 승용자동차
       en: A light car of under 1,000 cc
   explanation:
     ko: 이 표지는 이륜자동차와 원동기장치자전거의 통행을 함께 금지하므로 배기량이 작아도 통행할 수 없습니다. 자전거와 승용자동차의 통행은 각각 다른 표지로 금지합니다.
@@ -721,7 +721,7 @@
     - ko: 차체 높이 2.5미터, 화물을 포함한 높이 3.3미터인 차
       en: A lorry 2.5 m high that stands 3.3 m with its load
     - ko: 차체 높이 2미터, 길이 5미터인 승합자동차
-      en: A van 2 m high and 5 m long
+      en: A minibus 2 m high and 5 m long
     - ko: 차체 높이 3미터, 화물을 포함한 높이 3.8미터인 차
       en: A lorry 3 m high that stands 3.8 m with its load
       correct: true
@@ -918,7 +918,7 @@
     ko: 다음 안전표지가 있는 도로를 통행할 수 없는 차 2가지는? (긴급자동차는 제외)
     en: Which two vehicles may not use a road with this sign? None is an emergency vehicle.
   options:
-    - ko: 배기량 600cc인 이륜자동차
+    - ko: 배기량 600시시인 이륜자동차
       en: A 600 cc motorcycle
       correct: true
     - ko: 원동기장치자전거
@@ -1260,7 +1260,7 @@
       en: Strong winds blow between the tall buildings here.
   explanation:
     ko: 도시부표지는 주거지역·상업지역·공업지역 안의 도로임을 알리며 통행료와는 관계가 없습니다. 이 지역 일반도로의 속도는 따로 지정된 곳이 아니면 시속 50킬로미터 이내입니다.
-    en: The urban area sign marks roads in residential, commercial and industrial areas, and has nothing to do with charges. General roads there are limited to 50 km/h unless another limit is set.
+    en: The urban area sign marks roads in residential, commercial and industrial areas, and has nothing to do with charges. Ordinary roads there are limited to 50 km/h unless another limit is set.
 
 - id: Q0451
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1354,7 +1354,7 @@
     - ko: 이 지점부터 최고속도가 시속 50킬로미터로 새로 지정된다.
       en: A posted maximum speed of 50 km/h begins at this point.
     - ko: 시속 50킬로미터 지정이 끝나고 그 도로의 법정속도 등을 따른다.
-      en: The posted 50 km/h limit ends, and the road’s usual limit applies.
+      en: The posted 50 km/h limit ends, and the road's usual limit applies.
       correct: true
     - ko: 이 지점부터 시속 50킬로미터보다 느리게 운전해서는 안 된다.
       en: A posted minimum speed of 50 km/h begins at this point.
@@ -1437,7 +1437,7 @@
       en: To avoid a queue during its hours if it is empty
   explanation:
     ko: 전용차로를 통행할 수 없는 차도 다른 도로 등으로 나가거나 들어올 때에는 청색 점선을 넘을 수 있습니다. 전용차로제가 시행되지 않는 시간에는 이 선을 일반 차선으로 봅니다. 운영 시간에 앞지르기나 정체 회피를 위해 들어갈 수는 없습니다.
-    en: Other vehicles may cross a broken blue line to leave for, or join from, another road. Outside the lane’s hours it counts as an ordinary lane line. During its hours you may not enter it to overtake or avoid a queue.
+    en: Other vehicles may cross a broken blue line to leave for, or join from, another road. Outside the lane's hours it counts as an ordinary lane line. During its hours you may not enter it to overtake or avoid a queue.
 
 - id: Q0458
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1446,7 +1446,7 @@
     file: marking-507.svg
     alt:
       ko: 같은 방향으로 가는 A와 B 사이에 흰 점선과 실선이 나란히 있다. 점선은 A 쪽, 실선은 B 쪽이다.
-      en: Cars A and B travel the same way with a broken and a solid white line between them. The broken line is on A’s side.
+      en: Cars A and B travel the same way with a broken and a solid white line between them. The broken line is on A's side.
   text:
     ko: 다음 노면표시를 넘어 진로를 변경할 수 있는 차는?
     en: Which car may change lanes across these lines?
@@ -1554,7 +1554,7 @@
     - ko: 버스 정류지로부터 10미터 이내인 곳에 설치한다.
       en: They are painted within 10 m of a bus stop.
     - ko: 소방 관련 시설로부터 5미터 이내인 곳에 설치한다.
-      en: They are painted within 5 m of a firefighting facility.
+      en: They are painted within 5 m of a fire-fighting facility.
       correct: true
     - ko: 운전자가 타고 있으면 5분 이내의 정차는 허용한다.
       en: They allow a five-minute stop if the driver stays aboard.
@@ -1563,7 +1563,7 @@
       correct: true
   explanation:
     ko: 적색 복선은 소방시설 주변 정차·주차금지표시로, 소방용수시설 등으로부터 5미터 이내인 곳 중 신속한 소방활동에 특히 필요한 곳에 설치합니다. 운전자가 타고 있어도 정차할 수 없습니다.
-    en: Double red lines mark places within 5 metres of a hydrant or other firefighting facility that crews must reach quickly. You may neither stop nor park there, even if you stay in the vehicle.
+    en: Double red lines mark places within 5 metres of a hydrant or other fire-fighting facility that crews must reach quickly. You may neither stop nor park there, even if you stay in the vehicle.
 
 - id: Q0463
   classes: [MOPED, C2, C1, LARGE_SPECIAL]

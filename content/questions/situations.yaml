@@ -5,7 +5,7 @@
     file: road-right-turn-red.svg
     alt:
       ko: 신호등이 있는 교차로. 전방 신호는 적색이고 우회전 신호등은 없다. 내 차(파란색)는 오른쪽 차로의 정지선 앞에 있고, 왼쪽 도로에서 온 A가 내 차(파란색)가 들어가려는 도로 쪽으로 교차로를 직진하고 있다.
-      en: A crossroads with a red light ahead and no right-turn signal. Your vehicle (blue) is before the stop line in the right-hand lane. Car A, from the left, is driving straight across into the road you want to join.
+      en: A crossroads with a red light ahead and no right-turn light. Your vehicle (blue) is before the stop line in the right-hand lane. Car A, from the left, is driving straight across into the road you want to join.
   text:
     ko: 내 차(파란색)가 우회전하려 하고, A는 자기 신호에 따라 진행 중이다. 옳은 것 2가지는?
     en: Your vehicle (blue) is to turn right, and A is moving on its own green light. Which two statements are correct?
@@ -31,13 +31,13 @@
     file: road-right-turn-signal.svg
     alt:
       ko: 교차로의 전방 신호는 녹색이다. 오른쪽 보도의 세로형 우회전 신호등에는 적색 등화가 켜져 있다. 내 차(파란색)는 오른쪽 차로의 정지선 앞에 있고, 다른 차와 보행자는 없다.
-      en: A crossroads where the main light is green. An upright right-turn signal on the right shows red. Your vehicle (blue) is before the stop line in the right-hand lane. There are no other vehicles or pedestrians.
+      en: A crossroads where the main light is green. An upright right-turn light on the right shows red. Your vehicle (blue) is before the stop line in the right-hand lane. There are no other vehicles or pedestrians.
   text:
     ko: 그림에서 우회전하려는 내 차(파란색)의 통행 방법으로 옳은 것은?
     en: Your vehicle (blue) is to turn right here. What must you do?
   options:
     - ko: 정지선 앞에 정지하여 우회전 신호가 녹색이 될 때까지 기다린다.
-      en: Stay behind the stop line until the right-turn signal is green.
+      en: Stay behind the stop line until the right-turn light is green.
       correct: true
     - ko: 전방 신호가 녹색이므로 서행하며 우회전한다.
       en: Turn slowly, because the main light is green.
@@ -47,7 +47,7 @@
       en: Move in and wait just before the crossing on the right.
   explanation:
     ko: 우회전 신호등이 있으면 우회전하려는 차는 다른 신호등과 관계없이 그 신호를 따라야 합니다. 그 신호가 적색이면 정지선 앞에 정지해야 하며, 일시정지 후 우회전하는 것도 허용되지 않습니다.
-    en: Where there is a right-turn signal, turning traffic obeys it whatever the other lights show. While it is red you must stay behind the stop line. Stopping briefly and then turning is not allowed.
+    en: Where there is a right-turn light, turning traffic obeys it whatever the other lights show. While it is red you must stay behind the stop line. Stopping briefly and then turning is not allowed.
 
 - id: Q0503
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -299,7 +299,7 @@
       en: Cross the stop line and wait in front of lane 2.
   explanation:
     ko: 백색 실선에서는 진로를 바꿀 수 없고, 지금 신호는 좌회전만 허용합니다. 옆 차로가 비어 있거나 방향지시등을 켜도 실선을 넘을 수 없으므로, 좌회전한 뒤 돌아가야 합니다.
-    en: You may not change lanes across a solid white line, and from this lane the signal allows only a left turn. An empty lane or a turn signal does not make crossing the line lawful, so turn left and go round.
+    en: You may not change lanes across a solid white line, and from this lane the signal allows only a left turn. An empty lane or an indicator does not make crossing the line lawful, so turn left and go round.
 
 - id: Q0513
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -803,7 +803,7 @@
       en: You need only drive slowly and pass behind A.
   explanation:
     ko: 그림은 자전거횡단도이며, 자전거가 건너고 있으면 차는 정지선에서 일시정지해야 합니다. 자전거에서 내려 끌어야 하는 곳은 보행자용 횡단보도이고, 자전거횡단도는 탄 채로 건널 수 있습니다.
-    en: This is a bicycle crossing, and you must stop at the line while a cyclist is on it. Cyclists have to dismount on a pedestrian crossing, but may ride across this one.
+    en: This is a cycle crossing, and you must stop at the line while a cyclist is on it. Cyclists have to dismount on a pedestrian crossing, but may ride across this one.
 
 - id: Q0533
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1282,7 +1282,7 @@
       en: It is allowed if you need to turn right.
   explanation:
     ko: 신호 등 법에 따라 정지하거나 서행하는 차의 앞으로는 끼어들 수 없습니다. 차선이 점선이거나 방향지시등을 켰어도 마찬가지이므로, 미리 줄의 뒤로 들어가야 합니다.
-    en: You may not cut in ahead of a vehicle that has stopped or slowed as the law requires, such as at a red light. A broken line or a turn signal does not change that, so join the back of the queue in good time.
+    en: You may not cut in ahead of a vehicle that has stopped or slowed as the law requires, such as at a red light. A broken line or an indicator does not change that, so join the back of the queue in good time.
 
 - id: Q0552
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -1545,7 +1545,7 @@
     file: road-expressway-lanes.svg
     alt:
       ko: 편도 4차로 고속도로. 중앙분리대 옆 1차로는 비어 있다. 2차로에 화물차 A와 내 차(파란색), 3차로에 대형 버스 B, 4차로에 승용차 C가 있다.
-      en: An expressway with four lanes in your direction. Lane 1, by the median, is empty. Lorry A and your vehicle (blue) are in lane 2, large bus B is in lane 3, and car C is in lane 4.
+      en: An expressway with four lanes in your direction. Lane 1, by the central reservation, is empty. Lorry A and your vehicle (blue) are in lane 2, large bus B is in lane 3, and car C is in lane 4.
   text:
     ko: 소통이 원활하고 앞지르기 중인 차는 없다. 내 차(파란색)가 승용차일 때, 지정차로를 위반한 차는?
     en: Traffic is flowing freely, nobody is overtaking, and your vehicle (blue) is a car. Which vehicle is in a lane it may not use?

@@ -63,7 +63,7 @@
   source: [rule 19(1)]
   text:
     ko: 상업지역의 일반도로 중 시·도경찰청장이 원활한 소통을 위하여 특히 필요하다고 인정하여 지정한 구간에서 허용될 수 있는 최고속도는?
-    en: To keep traffic flowing, the city or provincial police commissioner may raise the limit on a section of ordinary road in a commercial area. How high may it go?
+    en: To keep traffic flowing, the provincial police commissioner may raise the limit on a section of ordinary road in a commercial area. How high may it go?
   options:
     - ko: 시속 60킬로미터
       en: 60 km/h
@@ -624,7 +624,7 @@
       en: Make the journey, then report it to the police.
   explanation:
     ko: 차로보다 넓어 교통의 안전이나 소통에 지장을 줄 우려가 있는 차는 출발지를 관할하는 경찰서장의 허가를 받아야 통행할 수 있고, 빨간 헝겊 표지(밤에는 반사체 표지)를 달아야 합니다. 비상점멸등을 켜거나 한산한 시간을 골라도 허가를 대신할 수 없습니다.
-    en: A vehicle that is wider than the lane and may endanger or hold up traffic needs a permit from the police chief for its place of departure. It must carry red cloth markers, or reflective ones at night. Hazard lights or a quiet hour are no substitute for the permit.
+    en: A vehicle that is wider than the lane and may endanger or hold up traffic needs a permit from the local police chief for its place of departure. It must carry red cloth markers, or reflective ones at night. Hazard lights or a quiet hour are no substitute for the permit.
 
 - id: Q0032
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -767,7 +767,7 @@
       en: When you are going downhill and so have priority
   explanation:
     ko: 가파른 비탈길의 구부러진 곳에서는 시·도경찰청장이 위험을 방지하기 위하여 구간과 통행방법을 지정한 경우에 그 지정에 따라 중앙이나 좌측 부분을 통행할 수 있습니다. 마주 오는 차가 보이지 않거나 경음기를 울렸다는 것은 우측 통행의 예외가 아닙니다.
-    en: On a steep bend you may use the middle or left where the city or provincial police commissioner has designated the section and the way to drive it, to prevent danger. An empty mirror or a warning on the horn is no exception to keeping right.
+    en: On a steep bend you may use the middle or left where the provincial police commissioner has designated the section and the way to drive it, to prevent danger. An empty mirror or a warning on the horn is no exception to keeping right.
 
 - id: Q0039
   classes: [MOPED, C2, C1, LARGE_SPECIAL]
@@ -884,11 +884,11 @@
     - ko: 한국도로교통공단 이사장
       en: The head of the Korea Road Traffic Authority
     - ko: 시·도경찰청장
-      en: The city or provincial police commissioner
+      en: The provincial police commissioner
       correct: true
   explanation:
     ko: 고속도로를 제외한 도로의 속도는 시·도경찰청장이 구역이나 구간을 지정하여 제한할 수 있습니다. 경찰청장이 속도를 제한하는 도로는 고속도로입니다.
-    en: The city or provincial police commissioner may restrict speeds on roads other than expressways. The Commissioner General of the national police has that power for expressways.
+    en: The provincial police commissioner may restrict speeds on roads other than expressways. The Commissioner General of the national police has that power for expressways.
 
 - id: Q0045
   classes: [C2, C1, LARGE_SPECIAL]

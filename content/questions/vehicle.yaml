@@ -85,7 +85,7 @@
   source: [act 41(3)]
   text:
     ko: 정비 상태가 매우 불량하여 위험이 우려되는 차에 대하여 시·도경찰청장이 정비기간을 정해 사용을 정지시킬 수 있는 최장 기간은?
-    en: A vehicle is in such poor repair that it is dangerous. For how long at most may the provincial police chief ban its use while it is repaired?
+    en: A vehicle is in such poor repair that it is dangerous. For how long at most may the provincial police commissioner ban its use while it is repaired?
   options:
     - ko: 7일
       en: 7 days
@@ -98,7 +98,7 @@
       en: 30 days
   explanation:
     ko: 시·도경찰청장은 자동차등록증을 보관하고 운전의 일시정지를 명할 수 있으며, 필요하면 10일의 범위에서 차의 사용을 정지시킬 수 있습니다. 15일이나 30일은 이 범위를 넘습니다.
-    en: The police chief may hold the registration certificate, order driving to stop and, if needed, ban use of the vehicle for up to 10 days. Fifteen or thirty days would exceed that power.
+    en: The commissioner may hold the registration certificate, order driving to stop and, if needed, ban use of the vehicle for up to 10 days. Fifteen or thirty days would exceed that power.
 
 - id: Q0806
   classes: [C2, C1, LARGE_SPECIAL]
@@ -226,21 +226,21 @@
   source: [safety-rule 39, safety-rule 44, safety-rule 43(1), safety-rule 38(1)]
   text:
     ko: 자동차 등화의 색으로 옳은 것 2가지는?
-    en: Which two of a car's lamps are matched with their legal colour?
+    en: Which two of a car's lights are matched with their legal colour?
   options:
     - ko: 제동등은 호박색
-      en: Brake lamps are amber.
+      en: Brake lights are amber.
     - ko: 전조등은 청색
-      en: Headlamps are blue.
+      en: Headlights are blue.
     - ko: 후퇴등은 백색
-      en: Reversing lamps are white.
+      en: Reversing lights are white.
       correct: true
     - ko: 방향지시등은 호박색
       en: Direction indicators are amber.
       correct: true
   explanation:
     ko: 후퇴등과 전조등은 백색, 방향지시등은 호박색, 제동등은 적색이어야 합니다. 다른 운전자가 색을 보고 차의 움직임을 판단하므로 임의로 바꾸어서는 안 됩니다.
-    en: Reversing lamps and headlamps must be white, indicators amber and brake lamps red. Other drivers read your movements from these colours, so they must not be changed.
+    en: Reversing lights and headlights must be white, indicators amber and brake lights red. Other drivers read your movements from these colours, so they must not be changed.
 
 - id: Q0813
   classes: [C2, C1, LARGE_SPECIAL]
