@@ -26,7 +26,7 @@ function isAddressOrRange(text: string): boolean {
 }
 
 function addressList(name: string): string[] {
-  const text = process.env[name];
+  const text: string | undefined = process.env[name];
   if (!text) return [];
   const entries = text.split(',').map((entry) => entry.trim());
   if (!entries.every(isAddressOrRange)) {

@@ -11,7 +11,7 @@ export function logEvent(logs: Map<Day, DailyLog>, event: StudyEvent): void {
     if (log) logs.set(event.day, { ...log, goal: event.goal });
   } else if (event.kind === 'attempt') {
     const { day, items } = event.attempt;
-    const log = { ...logOn(logs, day, event.goal) };
+    const log = logOn(logs, day, event.goal);
     for (const item of items) {
       if (!isBlank(item)) log.answered++;
       if (item.isCorrect) log.correct++;
@@ -23,7 +23,8 @@ export function logEvent(logs: Map<Day, DailyLog>, event: StudyEvent): void {
 
 /** A day's counts against the goal now in force. */
 export function logOn(logs: DailyLogs, day: Day, goal: number): DailyLog {
-  return { answered: 0, correct: 0, ...logs.get(day), day, goal };
+  const log = logs.get(day);
+  return { day, answered: log?.answered ?? 0, correct: log?.correct ?? 0, goal };
 }
 
 /** Whole percent, rounded down so that 100 means met. */

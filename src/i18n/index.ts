@@ -1,7 +1,7 @@
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Language } from '../domain/bank';
+import { deviceLanguageTag } from '../lib/deviceLanguage';
 import { en } from './locales/en';
 import { ko } from './locales/ko';
 
@@ -13,7 +13,7 @@ declare module 'i18next' {
 }
 
 function deviceLanguage(): Language {
-  return getLocales()[0]?.languageCode === 'ko' ? 'ko' : 'en';
+  return /^ko\b/.test(deviceLanguageTag()) ? 'ko' : 'en';
 }
 
 export const i18n = createInstance().use(initReactI18next);

@@ -2,7 +2,10 @@ import { useEffect, useSyncExternalStore, type ComponentType, type ReactElement 
 import { MOTION } from '../components/motion/motionPart';
 import { Waiting } from '../components/ui/Waiting';
 import { QUESTION_BOOKS } from '../data/questions';
+import type { Language } from '../domain/bank';
+import { useLanguage } from '../hooks/useLanguage';
 import { useLazyPart } from '../hooks/useLazyPart';
+import { afterPaint } from '../lib/afterPaint';
 import { lazyPart } from '../lib/lazyPart';
 import type * as LaterScreens from './laterScreens';
 
@@ -16,17 +19,19 @@ export function later(name: keyof typeof LaterScreens): ComponentType<object> {
   };
 }
 
-function loadEverything(): void {
-  // A part that fails here is asked for again by the screen that needs it, which can show the error.
-  for (const part of [LATER, ...Object.values(QUESTION_BOOKS), MOTION]) part.load().catch(() => {});
+/** One part at a time, the likeliest first, so that an early tap waits for one part at most. */
+async function loadEverything(language: Language): Promise<void> {
+  for (const part of [LATER, QUESTION_BOOKS[language], MOTION, ...Object.values(QUESTION_BOOKS)]) {
+    await afterPaint();
+    // A part that fails here is asked for again by the screen that needs it, which can show the error.
+    await part.load().catch(() => {});
+  }
 }
 
 /** Loads the rest of the app once the first screen is up, so that nothing needs the network afterwards. */
 export function LaterServices(): ReactElement | null {
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setTimeout(loadEverything));
-    return () => cancelAnimationFrame(frame);
-  }, []);
+  const language = useLanguage();
+  useEffect(() => void loadEverything(language), [language]);
   const Services = useSyncExternalStore(LATER.subscribe, LATER.peek)?.Services;
   return Services ? <Services /> : null;
 }

@@ -1,16 +1,13 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AskedQuestion } from '../components/question/AskedQuestion';
 import { DrillSummary } from '../components/question/DrillSummary';
 import { DrillVerdict } from '../components/question/DrillVerdict';
-import { QuestionView } from '../components/question/QuestionView';
 import { RunProgress } from '../components/question/RunProgress';
 import { ActionButton } from '../components/ui/ActionButton';
 import { Page, Scroller } from '../components/ui/Page';
-import { Waiting } from '../components/ui/Waiting';
 import { tallyOf } from '../domain/statistics/tally';
 import { useGoBack } from '../hooks/useGoBack';
-import { useQuestions } from '../hooks/useQuestions';
 import { useQuestionWatch } from '../hooks/useQuestionWatch';
 import { buzzForAnswer } from '../lib/haptics';
 import type { ScreenProps } from '../navigation/routes';
@@ -26,8 +23,6 @@ export function DrillScreen({ navigation }: ScreenProps<'Drill'>): ReactElement 
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { drill, position, selected, marks } = useDrill();
-  const questions = useQuestions();
-  const scroller = useRef<ScrollView>(null);
   useQuestionWatch();
   useEffect(() => {
     // A run is not stored, so there is none after this page is reloaded.
@@ -51,7 +46,6 @@ export function DrillScreen({ navigation }: ScreenProps<'Drill'>): ReactElement 
     );
   }
 
-  const question = questions?.get(drill.questionIds[position]);
   const mark = marks.at(position);
   const footer = (
     <>
@@ -68,19 +62,12 @@ export function DrillScreen({ navigation }: ScreenProps<'Drill'>): ReactElement 
   return (
     <Page title={title} exit='close' footer={footer} isWide>
       <RunProgress position={position} total={total} />
-      <Scroller
-        key={position}
-        ref={scroller}
-        isWide
-        isFlush
-        onContentSizeChange={() => mark && scroller.current?.scrollToEnd({ animated: false })}
-      >
-        {question ? (
-          <QuestionView question={question} selected={selected} isRevealed={mark !== undefined} onChoose={choose} />
-        ) : (
-          <Waiting />
-        )}
-      </Scroller>
+      <AskedQuestion
+        questionId={drill.questionIds[position]}
+        selected={selected}
+        isRevealed={mark !== undefined}
+        onChoose={choose}
+      />
     </Page>
   );
 }

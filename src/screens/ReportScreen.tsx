@@ -18,7 +18,7 @@ import type { ScreenProps } from '../navigation/routes';
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const { t } = useTranslation();
   const motion = useLazyPart(MOTION);
-  const { form, hasComment, send } = useReportForm(route.params.questionId);
+  const { form, hasComment, send } = useReportForm(route.params?.questionId);
   const reason = useController({ control: form.control, name: 'reason' });
   const comment = useController({ control: form.control, name: 'comment' });
   const fieldStyle = useFieldStyle(comment.fieldState.invalid);

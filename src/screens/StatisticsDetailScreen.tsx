@@ -13,7 +13,7 @@ export function StatisticsDetailScreen({ route: { params } }: ScreenProps<'Stati
   return (
     <Page title={useDetailTitle(detail)}>
       {statistics ? (
-        <Scroller testID={`detail-${detail.subject}`}>
+        <Scroller tabIndex={0} testID={`detail-${detail.subject}`}>
           <SubjectDetail {...statistics} {...detail} />
         </Scroller>
       ) : (

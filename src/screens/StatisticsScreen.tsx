@@ -54,7 +54,7 @@ function DetailPane(statistics: Statistics): ReactElement {
   const detail = useStatisticsView((view) => view.detail);
   const title = useDetailTitle(detail);
   return (
-    <Scroller key={title}>
+    <Scroller key={title} tabIndex={0}>
       <Txt as='title' role='heading' aria-level={2}>
         {title}
       </Txt>

@@ -30,9 +30,9 @@ export function SideAxis({ ticks, size }: { ticks: Tick[]; size: Size }): ReactE
 export function FootAxis({ ends, indent }: { ends: [string, string]; indent: number }): ReactElement {
   const labels = [...new Set(ends)];
   return (
-    <Row aria-hidden wraps isSpread style={[styles.foot, { marginLeft: indent }, labels.length === 1 && styles.alone]}>
-      {labels.map((label) => (
-        <Txt key={label} as='tick'>
+    <Row aria-hidden wraps style={[styles.foot, { marginLeft: indent }, labels.length === 1 && styles.alone]}>
+      {labels.map((label, index) => (
+        <Txt key={label} as='tick' style={index > 0 && styles.last}>
           {label}
         </Txt>
       ))}
@@ -43,5 +43,6 @@ export function FootAxis({ ends, indent }: { ends: [string, string]; indent: num
 const styles = StyleSheet.create({
   tick: { position: 'absolute', right: 0 },
   foot: { paddingHorizontal: INSET, rowGap: space.none },
+  last: { marginLeft: 'auto' },
   alone: { justifyContent: 'center' },
 });

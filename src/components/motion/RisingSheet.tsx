@@ -34,6 +34,7 @@ export function RisingSheet({ label, canDragShut, onShut, children }: Props): Re
           enablePanDownToClose={canDragShut}
           enableContentPanningGesture={Platform.OS !== 'web'}
           keyboardBlurBehavior='restore'
+          containerStyle={styles.container}
           handleComponent={Grip}
           backgroundComponent={Ground}
           onClose={onShut}
@@ -49,6 +50,8 @@ export function RisingSheet({ label, canDragShut, onShut, children }: Props): Re
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, backgroundColor: palette.scrim },
+  // A browser would scroll the hidden overflow to reach a field that gets the focus while the sheet is rising.
+  container: Platform.OS === 'web' ? ({ overflow: 'clip' } as object) : {},
   frame: { flex: 1, width: '100%', maxWidth: 560, alignSelf: 'center' },
   ground: {
     position: 'absolute',

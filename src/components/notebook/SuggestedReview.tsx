@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { WrongNote } from '../../domain/review';
 import { useDrillStarter } from '../../hooks/useDrillStarter';
 import { useQuestions } from '../../hooks/useQuestions';
+import { useHasLargeText } from '../../hooks/useScreenSize';
 import { useWords } from '../../hooks/useWords';
 import { useSetting } from '../../store/settings';
 import { LockIcon, PremiumIcon } from '../../theme/icons';
@@ -51,13 +52,14 @@ export function SuggestedReview({ due }: { due: WrongNote[] }): ReactElement {
 function Reasons({ due }: { due: WrongNote[] }): ReactElement {
   const words = useWords();
   const questions = useQuestions();
+  const hasLargeText = useHasLargeText();
   return (
     <Paged
       items={due}
-      firstCount={3}
+      firstCount={2}
       rowOf={(note) => (
         <Column key={note.questionId} gap='none' style={styles.reason}>
-          <Txt numberOfLines={1}>{questions?.get(note.questionId)?.text ?? ' '}</Txt>
+          <Txt numberOfLines={hasLargeText ? undefined : 1}>{questions?.get(note.questionId)?.text ?? ' '}</Txt>
           <Txt as='caption'>{words.note(note)}</Txt>
         </Column>
       )}

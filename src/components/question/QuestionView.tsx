@@ -1,10 +1,11 @@
-import { Fragment, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../../domain/bank';
 import { useIsTablet } from '../../hooks/useScreenSize';
 import { space } from '../../theme/tokens';
 import { MOTION } from '../motion/motionPart';
+import type { SlideInProps } from '../motion/SlideIn';
 import { Column, Row } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
 import { Tag } from '../ui/Tag';
@@ -21,14 +22,27 @@ type Props = {
   /** Given while the question is being asked, which is when it has the whole screen. */
   onChoose?: (option: number) => void;
   tools?: ReactNode;
+  /** Told how far down the options start, whenever they or the explanation under them change size. */
+  onOptionsLayout?: (top: number) => void;
 };
 
+function Still({ children }: SlideInProps): ReactNode {
+  return children;
+}
+
 /** The one view of a question, for every mode and every list. */
-export function QuestionView({ question, selected, isRevealed, onChoose, tools }: Props): ReactElement {
+export function QuestionView({
+  question,
+  selected,
+  isRevealed,
+  onChoose,
+  tools,
+  onOptionsLayout,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const isSideBySide = useIsTablet() && onChoose !== undefined;
   // Chosen once, since a change would remount the options under the user's finger.
-  const [Entrance] = useState(() => (onChoose && MOTION.peek()?.SlideIn) ?? Fragment);
+  const [Entrance] = useState(() => (onChoose && MOTION.peek()?.SlideIn) ?? Still);
   const isPair = question.correct.length > 1;
   return (
     <View testID={`question-${question.id}`}>
@@ -41,10 +55,16 @@ export function QuestionView({ question, selected, isRevealed, onChoose, tools }
             </Row>
           )}
           <Txt as='question'>{question.text}</Txt>
-          {question.imageAsset && <Picture file={question.imageAsset} alt={question.imageAlt} />}
+          {question.imageAsset && (
+            <Picture key={question.imageAsset} file={question.imageAsset} alt={question.imageAlt} />
+          )}
         </Panel>
-        <Column gap='m' fills={isSideBySide}>
-          <Entrance>
+        <Column
+          gap='m'
+          fills={isSideBySide}
+          onLayout={onOptionsLayout && (({ nativeEvent }) => onOptionsLayout(nativeEvent.layout.y))}
+        >
+          <Entrance subject={question.id}>
             <Column role={isPair ? 'group' : 'radiogroup'} aria-label={t('question.options')}>
               {question.options.map((text, index) => (
                 <Choice

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScoredExam } from '../../domain/history';
 import { blanksIn } from '../../domain/statistics/exams';
 import { useWords } from '../../hooks/useWords';
+import { clockText } from '../../i18n/words';
 import { ListRow } from '../ui/ListRow';
 import { Tag } from '../ui/Tag';
 
@@ -12,11 +13,12 @@ export function ExamRow({ exam, caption }: { exam: ScoredExam; caption?: string 
   const { t } = useTranslation();
   const words = useWords();
   const navigation = useNavigation();
+  const blanks = blanksIn(exam);
   const facts = [
     ...(exam.mode === 'FAV_MOCK' ? [t('modes.FAV_MOCK')] : []),
     t('common.questions', { count: exam.items.length }),
-    words.duration(exam.elapsedSec),
-    t('result.blanks', { count: blanksIn(exam) }),
+    clockText(exam.elapsedSec),
+    ...(blanks > 0 ? [t('result.blanks', { count: blanks })] : []),
   ];
   return (
     <ListRow
@@ -25,7 +27,7 @@ export function ExamRow({ exam, caption }: { exam: ScoredExam; caption?: string 
       testID='exam-row'
       onPress={() => navigation.navigate('Result', { examId: exam.id })}
     >
-      <Tag label={`${words.points(exam.score)} · ${words.verdict(exam)}`} tone={exam.passed ? 'right' : 'wrong'} />
+      <Tag label={`${exam.score} · ${words.verdict(exam)}`} tone={exam.passed ? 'right' : 'wrong'} />
     </ListRow>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { Overview } from '../../domain/statistics';
 import type { Statistics } from '../../hooks/useStatistics';
 import { AccuracyCard } from './AccuracyCard';
@@ -24,15 +24,25 @@ const StandingCards = memo(function StandingCards({ overview }: { overview: Over
   );
 });
 
-export const SubjectCards = memo(function SubjectCards({ overview, figures }: Statistics): ReactElement {
+const PeriodCards = memo(function PeriodCards({ overview, figures }: Statistics): ReactElement {
   return (
     <>
-      <SummaryCard overview={overview} />
-      <PeriodControl testID='period' />
-      <AccuracyCard figures={figures} />
       <ExamsCard overview={overview} figures={figures} />
       <TopicsCard figures={figures} />
-      <StandingCards overview={overview} />
+    </>
+  );
+});
+
+/** The first screenful is drawn at once, and the cards under it straight after. */
+export const SubjectCards = memo(function SubjectCards(statistics: Statistics): ReactElement {
+  const below = useDeferredValue<Statistics | null>(statistics, null);
+  return (
+    <>
+      <SummaryCard overview={statistics.overview} />
+      <PeriodControl testID='period' />
+      <AccuracyCard figures={statistics.figures} />
+      {below && <PeriodCards {...below} />}
+      {below && <StandingCards overview={below.overview} />}
     </>
   );
 });

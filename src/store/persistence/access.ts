@@ -9,26 +9,36 @@ export class WriteFailure extends Error {}
 export type Slot<T> = { key: string; text: string | null; value: T | undefined };
 
 /**
- * A write that failed can still show in later reads, as it does in iOS's cache. Such a text reads as the one before it,
- * so that the retry neither repeats the change nor takes it as saved.
+ * A write that failed can still show in later reads, as it does in iOS's cache. It is then undone, so that the retry
+ * neither repeats the change nor takes it as saved.
  */
-const failedWrites = new Map<string, { before: string | null; texts: (string | null)[] }>();
+const failedWrites = new Map<string, { before: string | null; after: string }>();
+
+async function put(key: string, text: string | null): Promise<void> {
+  try {
+    await (text === null ? disk.remove(key) : disk.write(key, text));
+  } catch (cause) {
+    throw new WriteFailure(`Could not write ${key}`, { cause });
+  }
+  failedWrites.delete(key);
+}
 
 export async function readText(key: string): Promise<string | null> {
   const text = await disk.read(key);
   const failed = failedWrites.get(key);
-  return failed?.texts.includes(text) ? failed.before : text;
+  if (failed?.after !== text) return text;
+  await put(key, failed.before);
+  return failed.before;
 }
 
-export async function replaceText(key: string, before: string | null, after: string): Promise<void> {
-  try {
-    await disk.write(key, after);
-    failedWrites.delete(key);
-  } catch (cause) {
-    const earlier = failedWrites.get(key)?.texts.filter((text) => text !== after) ?? [];
-    failedWrites.set(key, { before, texts: [...earlier, after] });
-    throw new WriteFailure(`Could not write ${key}`, { cause });
-  }
+/** `before` is what `readText` last gave. */
+export function replaceText(key: string, before: string | null, after: string): Promise<void> {
+  failedWrites.set(key, { before, after });
+  return put(key, after);
+}
+
+export function removeText(key: string): Promise<void> {
+  return put(key, null);
 }
 
 /** Reports and steps over damaged values, so that none is ever written over. */

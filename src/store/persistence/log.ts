@@ -1,11 +1,10 @@
 import { range } from '../../domain/collections';
 import type { StudyEvent } from '../../domain/history';
 import { EMPTY_SUMMARY, summaryAfter, type Summary } from '../../domain/summary';
-import { disk } from '../../lib/disk';
 import { CHUNK_CHARACTERS, decodeChunk, encodeChunk, type Chunk } from '../format/chunks';
 import { chunkKey, KEYS } from '../format/keys';
 import { encodeSnapshot, snapshotShape, summaryIn } from '../format/snapshot';
-import { readSlot, readText, replaceText } from './access';
+import { readSlot, readText, removeText, replaceText } from './access';
 import { reportDamage } from './health';
 
 /** The end of the stored log. Only the last chunk, the tail, ever takes more rows. */
@@ -42,7 +41,9 @@ async function startFromSnapshot(): Promise<LogEnd> {
 export async function readToEnd(known: LogEnd | null): Promise<LogEnd> {
   let end = known ?? (await startFromSnapshot());
   for (;;) {
-    const [following, text] = await Promise.all([readText(chunkKey(end.index + 1)), readText(chunkKey(end.index))]);
+    // In this order, a chunk that another tab is just sealing is read whole.
+    const following = await readText(chunkKey(end.index + 1));
+    const text = await readText(chunkKey(end.index));
     if (text !== end.text) end = { ...end, text, tail: chunkIn(end.index, text) };
     if (following === null) return end;
     end = nextChunk(end, following);
@@ -59,7 +60,7 @@ export async function readSealed(first: number, end: LogEnd): Promise<StudyEvent
 export async function append(end: LogEnd, events: StudyEvent[]): Promise<LogEnd> {
   const isReset = events[0].kind === 'reset';
   // Dropping the snapshot, which the log can rebuild, makes room for a reset on a full disk.
-  if (isReset) await disk.remove((await readSlot(KEYS.snapshot, snapshotShape)).key);
+  if (isReset) await removeText((await readSlot(KEYS.snapshot, snapshotShape)).key);
   const joined = encodeChunk([...end.tail.events, ...events]);
   if (end.text === null || (!isReset && !end.tail.isDamaged && joined.length <= CHUNK_CHARACTERS)) {
     await replaceText(chunkKey(end.index), end.text, joined);

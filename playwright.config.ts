@@ -1,0 +1,20 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumOptions } from './scripts/support/browser';
+
+process.env.TZ = 'Asia/Seoul';
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 180_000,
+  expect: { timeout: 15_000 },
+  use: {
+    actionTimeout: 15_000,
+    launchOptions: chromiumOptions(),
+    locale: 'en-GB',
+    timezoneId: 'Asia/Seoul',
+    viewport: { width: 390, height: 844 },
+  },
+});

@@ -1,0 +1,114 @@
+import { poolOf } from '../../src/data/bank';
+import { range } from '../../src/domain/collections';
+import { completionOf } from '../../src/domain/goal';
+import { blanksIn } from '../../src/domain/statistics/exams';
+import { unseenPerDay } from '../../src/domain/statistics/readiness';
+import { recordsBeatenBy } from '../../src/domain/statistics/records';
+import { dueByDay } from '../../src/domain/statistics/reviewLoad';
+import { byWeakness } from '../../src/domain/statistics/topics';
+import { figuresOf } from '../support/figures';
+import { answered, madeUpPool, march, mock, sat, someIds } from '../support/history';
+
+const pool = madeUpPool([...'ABCDEF'].map((id) => ({ id, topicId: id < 'D' ? 'signs' : 'lanes' })));
+const give = (date, id, mark, options = {}) => answered(march(date), id, mark, { pool, ...options });
+const on = (date, events, options = {}) => figuresOf(events, pool, march(date), options);
+
+test('the worked example', () => {
+  const figures = on(10, [
+    give(7, 'A', 'right'),
+    give(7, 'B', 'wrong'),
+    give(7, 'D', 'right'),
+    give(8, 'C', 'right', { licenceClass: 'C1' }),
+    sat(march(9), Object.entries({ A: 'right', B: 'right', E: 'wrong', F: 'blank' }), { pool }),
+    give(10, 'E', 'right', { mode: 'REVIEW' }),
+    give(10, 'E', 'right', { mode: 'REVIEW' }),
+    give(10, 'D', 'wrong'),
+  ]);
+  expect(figures.accuracy).toEqual({ overall: { right: 6, total: 9 }, firstTry: { right: 2, total: 4 }, change: null });
+  expect(Object.fromEntries(figures.topics.map((topic) => [topic.topicId, topic.tally]))).toEqual({
+    signs: { right: 3, total: 4 },
+    lanes: { right: 3, total: 5 },
+  });
+  expect(figures.coverage).toEqual({
+    seen: { right: 4, total: 6 },
+    groups: { mastered: ['A'], learning: ['B', 'E'], wrong: ['D'], unseen: ['C', 'F'] },
+  });
+  expect(figures.exams.map((exam) => [exam.score, exam.passed, blanksIn(exam)])).toEqual([[50, false, 1]]);
+  expect(figures.records.rightRun.value).toBe(3);
+  expect(figures.habit.streak).toBe(4);
+  expect(figures.habit.fortnight.slice(-4).map(({ log }) => log.answered)).toEqual([3, 1, 3, 3]);
+  expect(figures.notebook.map((note) => [note.questionId, note.nextReviewAt <= march(10), note.stage]).sort()).toEqual([
+    ['B', true, 0],
+    ['D', false, 0],
+    ['E', false, 1],
+    ['F', true, 0],
+  ]);
+  expect(
+    dueByDay(figures.notebook, march(10))
+      .slice(0, 3)
+      .map(({ count }) => count),
+  ).toEqual([2, 2, 0]);
+  expect(byWeakness(figures.topics).map((topic) => topic.topicId)).toEqual(['lanes', 'signs']);
+});
+
+describe('the daily goal', () => {
+  const studied = (date, count, goal) => range(1, count).map(() => give(date, 'A', 'right', { goal }));
+
+  test('keeps a streak until a whole day is missed', () => {
+    const events = [give(8, 'A', 'right'), give(9, 'A', 'right')];
+    expect([10, 11].map((date) => on(date, events).habit.streak)).toEqual([2, 0]);
+  });
+
+  test('shows 14 of 15 study days, today last', () => {
+    const { fortnight, daysMet } = on(
+      15,
+      range(1, 15).flatMap((date) => studied(date, 10, 10)),
+      { dailyGoal: 10 },
+    ).habit;
+    expect([fortnight.length, daysMet, fortnight.at(-1).day]).toEqual([14, 14, march(15)]);
+  });
+
+  test('judges each day by its own goal', () => {
+    const events = [...studied(9, 30, 30), ...studied(10, 30, 30), { kind: 'goal', day: march(10), goal: 50 }];
+    for (const date of [10, 11]) {
+      const days = on(date, events, { dailyGoal: 50 }).habit.fortnight.filter(({ log }) => log?.answered);
+      expect(days.map(({ log }) => completionOf(log))).toEqual([100, 60]);
+    }
+  });
+});
+
+describe('the next step', () => {
+  const stepOn = (date, events, examDate = null) => figuresOf(events, poolOf('C2'), march(date), { examDate }).nextStep;
+
+  test('is the first that applies', () => {
+    expect(stepOn(10, [answered(march(1), someIds(1)[0], 'wrong')])).toEqual({ kind: 'mock', reason: 'noForecast' });
+    expect(stepOn(10, [mock(march(9), 38)], march(11))).toEqual({ kind: 'notebook', dueCount: 2 });
+    expect(stepOn(10, [mock(march(7), 40)])).toEqual({ kind: 'mock', reason: 'stale' });
+    expect(stepOn(10, [mock(march(8), 40)], march(12))).toEqual({ kind: 'mock', reason: 'examSoon' });
+    for (const examDate of [march(13), march(9), null])
+      expect(stepOn(10, [mock(march(8), 40)], examDate).kind).toBe('topic');
+  });
+
+  test('paces the unseen questions only while an exam lies ahead', () => {
+    expect([7, 0, -1, null].map((daysLeft) => unseenPerDay(100, daysLeft))).toEqual([15, 100, null, null]);
+  });
+});
+
+test('an exam beats only records that earlier 40-question mocks set', () => {
+  const exams = [
+    mock(march(1), 30, 40, { seconds: 900 }),
+    mock(march(2), 20, 20, { seconds: 60 }),
+    mock(march(3), 40, 40, { mode: 'FAV_MOCK', seconds: 60 }),
+    mock(march(4), 30, 40, { seconds: 900 }),
+    mock(march(5), 10, 40, { seconds: 60 }),
+    mock(march(6), 31, 40, { seconds: 899 }),
+  ].map((event) => event.attempt);
+  expect(exams.map((exam) => recordsBeatenBy(exam, exams))).toEqual([
+    [],
+    [],
+    [],
+    ['passRun'],
+    [],
+    ['bestScore', 'fastestPass'],
+  ]);
+});

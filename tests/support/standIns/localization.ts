@@ -1,0 +1,3 @@
+import { device } from '../device';
+
+export const getLocales = () => [{ languageTag: device.language }];
