@@ -63,6 +63,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Expo inlines environment variables in the app, but the server reads them as it runs.
+  { files: ['server/**'], rules: { 'expo/no-dynamic-env-var': 'off' } },
   // Tests load the app afresh for each launch, which takes `require`.
   { files: ['tests/**'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
 ]);

@@ -14,7 +14,7 @@ export type WrongNote = {
 export const STAGE_INTERVALS = [1, 1, 3, 7, 14];
 export const LAST_STAGE = STAGE_INTERVALS.length - 1;
 
-export function isDue(note: WrongNote, today: Day): boolean {
+function isDue(note: WrongNote, today: Day): boolean {
   return note.nextReviewAt <= today;
 }
 

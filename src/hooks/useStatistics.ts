@@ -1,10 +1,9 @@
-import { useMemo } from 'react';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { overviewOf, periodFiguresOf, type Overview, type PeriodFigures } from '../domain/statistics';
+import type { Overview, PeriodFigures } from '../domain/statistics';
 import type { Ledger } from '../domain/statistics/ledger';
-import { currentLedger } from '../store/ledger';
-import { useSetting } from '../store/settings';
+import { sharedLedger, sharedOverview, sharedPeriodFigures } from '../store/figures';
+import { settingsCell, useSetting } from '../store/settings';
 import { useStatisticsView, type DetailChoice } from '../store/statisticsView';
 import { useToday } from '../store/today';
 import { useIsTablet } from './useScreenSize';
@@ -16,7 +15,7 @@ export type Statistics = { overview: Overview; figures: PeriodFigures };
 export function useLedger(): Ledger | null {
   const events = useHistory();
   const licenceClass = useSetting('licenceClass');
-  return useMemo(() => events && currentLedger(events, licenceClass), [events, licenceClass]);
+  return events && sharedLedger(events, licenceClass);
 }
 
 /** Null until the history has been read. */
@@ -24,16 +23,12 @@ export function useStatistics(): Statistics | null {
   const ledger = useLedger();
   const summary = useSummary();
   const pool = usePool();
-  const licenceClass = useSetting('licenceClass');
-  const dailyGoal = useSetting('dailyGoal');
-  const examDate = useSetting('examDate');
+  const settings = settingsCell.useStore((state) => state.value);
   const today = useToday();
   const period = useStatisticsView((view) => view.period);
-  const overview = useMemo(
-    () => ledger && overviewOf(ledger, summary, pool, { licenceClass, dailyGoal, examDate }, today),
-    [ledger, summary, pool, licenceClass, dailyGoal, examDate, today],
-  );
-  return useMemo(() => overview && { overview, figures: periodFiguresOf(overview, period) }, [overview, period]);
+  if (!ledger) return null;
+  const overview = sharedOverview(ledger, summary, pool, settings, today);
+  return { overview, figures: sharedPeriodFigures(overview, period) };
 }
 
 /** Shows a detail beside the cards on a tablet's Statistics tab, and on a screen of its own anywhere else. */

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { DefaultTheme, NavigationContainer, type InitialState, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +46,7 @@ function launchState(): InitialState | undefined {
   return { routes: [{ name: 'Tabs' }, { name: 'Result', params: { examId: ended.id } }] };
 }
 
-export function Navigation(): ReactElement {
+export const Navigation = memo(function Navigation(): ReactElement {
   const { t } = useTranslation();
   const [initialState] = useState(launchState);
   // Settings that could not be read are not those of a new user.
@@ -73,4 +73,4 @@ export function Navigation(): ReactElement {
       <LaterServices />
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,10 +15,19 @@ import { useLazyPart } from '../hooks/useLazyPart';
 import { useReportForm } from '../hooks/useReportForm';
 import type { ScreenProps } from '../navigation/routes';
 
-export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): ReactElement | null {
+  const questionId = route.params?.questionId;
+  useEffect(() => {
+    // A typed URL can leave the question out.
+    if (!questionId) navigation.goBack();
+  }, [questionId, navigation]);
+  return questionId ? <ReportSheet questionId={questionId} /> : null;
+}
+
+function ReportSheet({ questionId }: { questionId: string }): ReactElement {
   const { t } = useTranslation();
   const motion = useLazyPart(MOTION);
-  const { form, hasComment, send } = useReportForm(route.params?.questionId);
+  const { form, hasComment, send } = useReportForm(questionId);
   const reason = useController({ control: form.control, name: 'reason' });
   const comment = useController({ control: form.control, name: 'comment' });
   const fieldStyle = useFieldStyle(comment.fieldState.invalid);

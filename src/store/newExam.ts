@@ -1,32 +1,21 @@
 import { poolOf } from '../data/bank';
-import { dayOf, type Day } from '../domain/day';
+import { dayOf } from '../domain/day';
 import { drawPaper } from '../domain/draw';
 import { openExam } from '../domain/exam';
 import type { ExamMode, Prediction } from '../domain/history';
-import type { Ledger } from '../domain/statistics/ledger';
-import { predictionFor } from '../domain/statistics/readiness';
 import { favouritesOf } from '../domain/summary';
 import { afterPaint } from '../lib/afterPaint';
 import { newId } from '../lib/ids';
 import { beginExam, useExam } from './exam';
-import { currentLedger } from './ledger';
+import { sharedPrediction } from './figures';
 import { settingsCell } from './settings';
 import { loadHistory, useStudy } from './study';
 
 export type ExamSetup = { mode: ExamMode; questionCount: number; timerMinutes: number | null };
 
-let latest: { ledger: Ledger; today: Day; prediction: Prediction | null } | undefined;
-
 function currentPrediction(): Prediction | null {
-  const { licenceClass } = settingsCell.get();
   const { events } = useStudy.getState();
-  if (!events) return null;
-  const ledger = currentLedger(events, licenceClass);
-  const today = dayOf(Date.now());
-  if (latest?.ledger !== ledger || latest.today !== today) {
-    latest = { ledger, today, prediction: predictionFor(ledger.marks, poolOf(licenceClass), licenceClass, today) };
-  }
-  return latest.prediction;
+  return events && sharedPrediction(events, settingsCell.get().licenceClass, dayOf(Date.now()));
 }
 
 /** Does the part of starting an exam that grows with the history, while the user is still choosing. */

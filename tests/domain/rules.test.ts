@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { seededRandom } from '../../scripts/support/seededRandom';
 import { range } from '../../src/domain/collections';
 import { daysToExam, remindersFor } from '../../src/domain/countdown';

@@ -1,28 +1,24 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
-import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactElement } from 'react';
+import ReanimatedSwipeable, { type SwipeableProps } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 export { GestureHandlerRootView as SwipeArea } from 'react-native-gesture-handler';
 
-type Props = {
-  testID: string;
-  behind: ReactNode;
+type Props = Pick<SwipeableProps, 'testID' | 'children'> & {
+  behind: ReactElement;
   onSwiped: () => void;
-  /** A mouse drag also ends in a press, which the row should ignore while `isSwiping` says so. */
-  children: (isSwiping: () => boolean) => ReactNode;
+  /** True from the start of a drag until the row has settled back. */
+  onSwiping: (isSwiping: boolean) => void;
 };
 
-export function SwipeAway({ testID, behind, onSwiped, children }: Props): ReactElement {
-  const isSwiping = useRef(false);
+export function SwipeAway({ behind, onSwiped, onSwiping, ...row }: Props): ReactElement {
   return (
     <ReanimatedSwipeable
-      testID={testID}
+      {...row}
       rightThreshold={88}
       renderRightActions={() => behind}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableClose={() => onSwiping(false)}
       onSwipeableOpen={onSwiped}
-    >
-      {children(() => isSwiping.current)}
-    </ReanimatedSwipeable>
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import type { WrongNote } from '../../domain/review';
@@ -19,6 +19,8 @@ export function NoteRow({ note, motion, onPress, ...row }: Props): ReactElement 
   const { t } = useTranslation();
   const words = useWords();
   const { questionId } = note;
+  // A drag with a mouse ends in a press as well.
+  const isSwiping = useRef(false);
 
   function remove(): void {
     void record({ kind: 'dropNote', questionId });
@@ -31,22 +33,20 @@ export function NoteRow({ note, motion, onPress, ...row }: Props): ReactElement 
     </Row>
   );
   return (
-    <motion.SwipeAway testID={`swipe-${questionId}`} behind={behind} onSwiped={remove}>
-      {(isSwiping) => (
-        <QuestionRow
-          {...row}
-          onPress={() => !isSwiping() && onPress()}
-          caption={words.note(note)}
-          action={
-            <IconButton
-              icon={RemoveIcon}
-              label={t('notebook.remove')}
-              testID={`remove-${questionId}`}
-              onPress={remove}
-            />
-          }
-        />
-      )}
+    <motion.SwipeAway
+      testID={`swipe-${questionId}`}
+      behind={behind}
+      onSwiped={remove}
+      onSwiping={(isOn) => (isSwiping.current = isOn)}
+    >
+      <QuestionRow
+        {...row}
+        onPress={() => !isSwiping.current && onPress()}
+        caption={words.note(note)}
+        action={
+          <IconButton icon={RemoveIcon} label={t('notebook.remove')} testID={`remove-${questionId}`} onPress={remove} />
+        }
+      />
     </motion.SwipeAway>
   );
 }

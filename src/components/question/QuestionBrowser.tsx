@@ -50,7 +50,7 @@ export function QuestionBrowser<T extends Entry>({ entries, rowOf, header, empty
         data={entries}
         renderItem={renderEntry}
         keyExtractor={(entry) => entry.questionId}
-        initialNumToRender={6}
+        initialNumToRender={4}
         maxToRenderPerBatch={4}
         windowSize={5}
         ListHeaderComponent={

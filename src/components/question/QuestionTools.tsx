@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Question } from '../../domain/bank';
@@ -10,7 +10,13 @@ import { Txt } from '../ui/Txt';
 import { StarButton } from './StarButton';
 
 /** The line above a question: its topic, then any tools of the mode, the star and the report button. */
-export function QuestionTools({ question, children }: { question: Question; children?: ReactNode }): ReactElement {
+export const QuestionTools = memo(function QuestionTools({
+  question,
+  children,
+}: {
+  question: Question;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const navigation = useNavigation();
@@ -33,4 +39,4 @@ export function QuestionTools({ question, children }: { question: Question; chil
       </Row>
     </Row>
   );
-}
+});

@@ -6,14 +6,11 @@ import { useIsTablet } from '../../hooks/useScreenSize';
 import { space } from '../../theme/tokens';
 import { MOTION } from '../motion/motionPart';
 import type { SlideInProps } from '../motion/SlideIn';
-import { Column, Row } from '../ui/Layout';
-import { Panel } from '../ui/Panel';
-import { Tag } from '../ui/Tag';
-import { Txt } from '../ui/Txt';
+import { Column } from '../ui/Layout';
 import { Choice } from './Choice';
 import { Explanation } from './Explanation';
-import { Picture } from './Picture';
 import { QuestionTools } from './QuestionTools';
+import { Stem } from './Stem';
 
 type Props = {
   question: Question;
@@ -48,17 +45,7 @@ export function QuestionView({
     <View testID={`question-${question.id}`}>
       <QuestionTools question={question}>{tools}</QuestionTools>
       <View style={[styles.halves, isSideBySide && styles.sideBySide]}>
-        <Panel look='pale' testID='stem' style={[styles.stem, isSideBySide && styles.half]}>
-          {isPair && (
-            <Row>
-              <Tag label={t('question.chooseTwo')} tone='exam' />
-            </Row>
-          )}
-          <Txt as='question'>{question.text}</Txt>
-          {question.imageAsset && (
-            <Picture key={question.imageAsset} file={question.imageAsset} alt={question.imageAlt} />
-          )}
-        </Panel>
+        <Stem question={question} isHalf={isSideBySide} />
         <Column
           gap='m'
           fills={isSideBySide}
@@ -89,6 +76,4 @@ export function QuestionView({
 const styles = StyleSheet.create({
   halves: { gap: space.m },
   sideBySide: { flexDirection: 'row', alignItems: 'flex-start', gap: space.l },
-  stem: { gap: space.s },
-  half: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { measure, space } from '../../theme/tokens';
 import { Column, Row } from '../ui/Layout';
@@ -7,7 +7,7 @@ import { Txt } from '../ui/Txt';
 
 type Props = { position: number; total: number; timer?: ReactNode };
 
-export function RunProgress({ position, total, timer }: Props): ReactElement {
+export const RunProgress = memo(function RunProgress({ position, total, timer }: Props): ReactElement {
   return (
     <Row style={styles.line}>
       {timer}
@@ -17,7 +17,7 @@ export function RunProgress({ position, total, timer }: Props): ReactElement {
       <Txt as='caption' testID='progress'>{`${position + 1}/${total}`}</Txt>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

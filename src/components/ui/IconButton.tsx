@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Icon } from '../../theme/icons';
 import { palette, tones, type Tone } from '../../theme/tokens';
@@ -14,6 +14,10 @@ type Props = TapProps & {
 
 export function IconButton({ icon: Glyph, label, tone = 'plain', isOn, style, ...rest }: Props): ReactElement {
   const { solid } = tones[isOn === false ? 'plain' : tone];
+  const glyph = useMemo(
+    () => <Glyph size={22} color={solid} fill={isOn ? solid : palette.clear} />,
+    [Glyph, solid, isOn],
+  );
   return (
     <Tap
       role={isOn === undefined ? 'button' : 'checkbox'}
@@ -22,7 +26,7 @@ export function IconButton({ icon: Glyph, label, tone = 'plain', isOn, style, ..
       style={[styles.button, style]}
       {...rest}
     >
-      <Glyph size={22} color={solid} fill={isOn ? solid : palette.clear} />
+      {glyph}
     </Tap>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { measure, palette, space } from '../../theme/tokens';
 import { Row } from './Layout';
@@ -18,7 +18,9 @@ type Props = TopBarProps & {
 export function Page({ isTab, footer, isWide, children, ...bar }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   return (
-    <View
+    <KeyboardAvoidingView
+      // On iOS the scrolling column makes room for the keyboard by itself.
+      behavior={Platform.OS === 'android' ? 'height' : undefined}
       style={[
         styles.page,
         { paddingTop: top, paddingBottom: isTab ? 0 : bottom, paddingLeft: left, paddingRight: right },
@@ -34,7 +36,7 @@ export function Page({ isTab, footer, isWide, children, ...bar }: Props): ReactE
           </Row>
         </View>
       ) : null}
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from 'react-i18next';
 import { useGoBack } from '../../hooks/useGoBack';
@@ -15,7 +15,7 @@ export type TopBarProps = {
   actions?: ReactNode;
 };
 
-export function TopBar({ title, exit = 'back', actions }: TopBarProps): ReactElement {
+export const TopBar = memo(function TopBar({ title, exit = 'back', actions }: TopBarProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   return (
@@ -39,7 +39,7 @@ export function TopBar({ title, exit = 'back', actions }: TopBarProps): ReactEle
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: {
