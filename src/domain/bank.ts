@@ -41,5 +41,5 @@ export type BankInfo = {
 };
 
 export type GuideFact = { text: string; source: string | null; reported: boolean };
-export type GuideSection = { id: 'eligibility' | 'bring' | 'procedure' | 'passing'; title: string; facts: GuideFact[] };
-export type GuidePage = { summary: string; figures: { value: string; label: string }[]; sections: GuideSection[] };
+export type GuideChapter = { id: 'eligibility' | 'bring' | 'procedure' | 'passing'; title: string; facts: GuideFact[] };
+export type GuidePage = { summary: string; figures: { value: string; label: string }[]; sections: GuideChapter[] };

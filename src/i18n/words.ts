@@ -58,7 +58,7 @@ export class Words {
   }
 
   points(count: number): string {
-    return this.t('common.points', { count });
+    return this.t('general.points', { count });
   }
 
   percent(tally: Tally): string {
@@ -66,7 +66,7 @@ export class Words {
   }
 
   counts({ right, total }: Tally): string {
-    return this.t('common.counts', { right, total });
+    return this.t('general.counts', { right, total });
   }
 
   accuracy(tally: Tally): string {
@@ -118,11 +118,11 @@ export class Words {
     if (!best) return NO_DATA;
     if (name === 'fastestPass') return this.duration(best.value);
     const units = {
-      bestScore: 'common.points',
+      bestScore: 'general.points',
       passRun: 'records.passes',
-      rightRun: 'common.answers',
-      busiestDay: 'common.answers',
-      longestStreak: 'common.days',
+      rightRun: 'general.answers',
+      busiestDay: 'general.answers',
+      longestStreak: 'general.days',
     } as const;
     return this.t(units[name], { count: best.value });
   }

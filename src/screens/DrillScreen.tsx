@@ -37,7 +37,7 @@ export function DrillScreen({ navigation }: ScreenProps<'Drill'>): ReactElement 
       <Page
         title={title}
         exit='close'
-        footer={<ActionButton key='done' label={t('common.done')} fills testID='drill-done' onPress={goBack} />}
+        footer={<ActionButton key='done' label={t('general.done')} fills testID='drill-done' onPress={goBack} />}
       >
         <Scroller>
           <DrillSummary tally={tallyOf(marks)} />
@@ -51,7 +51,7 @@ export function DrillScreen({ navigation }: ScreenProps<'Drill'>): ReactElement 
     <>
       <DrillVerdict isCorrect={mark?.isCorrect} />
       <ActionButton
-        label={t(position === total - 1 ? 'drill.finish' : 'common.next')}
+        label={t(position === total - 1 ? 'drill.finish' : 'general.next')}
         fills
         testID='next'
         disabled={!mark}

@@ -10,7 +10,7 @@ export function ExamDateScreen(): ReactElement {
   return (
     <Page
       title={t('settings.examDay')}
-      footer={<ActionButton label={t('common.done')} fills testID='date-done' onPress={useGoBack()} />}
+      footer={<ActionButton label={t('general.done')} fills testID='date-done' onPress={useGoBack()} />}
     >
       <Scroller>
         <ExamDateGroup />

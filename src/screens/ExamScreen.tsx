@@ -44,7 +44,7 @@ export function ExamScreen(): ReactElement | null {
   const footer = (
     <>
       {showsOverview ? (
-        <ActionButton label={t('common.back')} look='outline' onPress={() => setShowsOverview(false)} />
+        <ActionButton label={t('general.back')} look='outline' onPress={() => setShowsOverview(false)} />
       ) : (
         <ActionButton
           label={t('exam.previous')}
@@ -57,7 +57,7 @@ export function ExamScreen(): ReactElement | null {
       {endsHere ? (
         <ActionButton label={t('exam.submit')} fills testID='submit' onPress={askToSubmitExam} />
       ) : (
-        <ActionButton label={t('common.next')} fills testID='next' onPress={() => jumpTo(position + 1)} />
+        <ActionButton label={t('general.next')} fills testID='next' onPress={() => jumpTo(position + 1)} />
       )}
     </>
   );

@@ -51,7 +51,7 @@ export function ExamSetupScreen({ navigation, route }: ScreenProps<'ExamSetup'>)
               icon={MockIcon}
               tone='exam'
               title={t('exam.allQuestions')}
-              caption={t('common.questions', { count: counts.MOCK })}
+              caption={t('general.questions', { count: counts.MOCK })}
               isChosen={mode === 'MOCK'}
               onPress={() => navigation.setParams({ mode: 'MOCK' })}
             />
@@ -60,7 +60,7 @@ export function ExamSetupScreen({ navigation, route }: ScreenProps<'ExamSetup'>)
               icon={isPremium ? StarIcon : LockIcon}
               tone='time'
               title={t('favourites.title')}
-              caption={isPremium ? t('common.questions', { count: counts.FAV_MOCK }) : t('premium.unlockWith')}
+              caption={isPremium ? t('general.questions', { count: counts.FAV_MOCK }) : t('premium.unlockWith')}
               isChosen={mode === 'FAV_MOCK'}
               onPress={() =>
                 isPremium
@@ -89,7 +89,7 @@ export function ExamSetupScreen({ navigation, route }: ScreenProps<'ExamSetup'>)
           isChosen={size.questionCount === REAL_EXAM.questionCount && size.timerMinutes === REAL_EXAM.timerMinutes}
           onPress={() => setSize(REAL_EXAM)}
         />
-        <Txt as='caption'>{`${t(`classes.${licenceClass}`)} · ${t('common.passMark', { mark: PASS_MARKS[licenceClass] })}\n${t('exam.rules')}`}</Txt>
+        <Txt as='caption'>{`${t(`classes.${licenceClass}`)} · ${t('general.passMark', { mark: PASS_MARKS[licenceClass] })}\n${t('exam.rules')}`}</Txt>
       </Scroller>
     </Page>
   );

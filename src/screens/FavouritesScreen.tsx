@@ -34,7 +34,7 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
         }
       />
       <ActionButton
-        label={t('common.practise')}
+        label={t('general.practise')}
         fills
         testID='favourites-practise'
         disabled={favourites.length === 0}

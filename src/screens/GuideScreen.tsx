@@ -11,7 +11,7 @@ import { RowGroup } from '../components/ui/RowGroup';
 import { Tag } from '../components/ui/Tag';
 import { Txt } from '../components/ui/Txt';
 import { GUIDES } from '../data/guide';
-import type { GuideSection } from '../domain/bank';
+import type { GuideChapter } from '../domain/bank';
 import { useLanguage } from '../hooks/useLanguage';
 import { useSetting } from '../store/settings';
 import { BagIcon, FoldIcon, LicenceIcon, StepsIcon, TrophyIcon, UnfoldIcon } from '../theme/icons';
@@ -29,7 +29,7 @@ export function GuideScreen(): ReactElement {
   const licenceClass = useSetting('licenceClass');
   const { summary, figures, sections } = GUIDES[useLanguage()][licenceClass];
   return (
-    <Page title={t('guide.title')}>
+    <Page title={t('guide.heading')}>
       <Scroller>
         <Panel look='solid'>
           <Column gap='xs'>
@@ -49,7 +49,7 @@ export function GuideScreen(): ReactElement {
   );
 }
 
-function FoldingSection({ id, title, facts }: GuideSection): ReactElement {
+function FoldingSection({ id, title, facts }: GuideChapter): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(id === 'bring');
   return (

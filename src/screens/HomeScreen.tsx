@@ -25,7 +25,7 @@ export function HomeScreen(): ReactElement {
   const hasOpenExam = useExam((state) => state.exam !== null);
   const minutes = useSetting('timerMinutes');
   const examSize = [
-    t('common.questions', { count: useSetting('questionCount') }),
+    t('general.questions', { count: useSetting('questionCount') }),
     minutes === null ? t('home.untimed') : t('format.minutes', { minutes }),
   ];
   return (
@@ -89,7 +89,7 @@ export function HomeScreen(): ReactElement {
             title={t('favourites.title')}
             onPress={() => navigation.navigate('Favourites')}
           />
-          <ListRow testID='home-guide' title={t('guide.title')} onPress={() => navigation.navigate('Guide')} />
+          <ListRow testID='home-guide' title={t('guide.heading')} onPress={() => navigation.navigate('Guide')} />
         </Rows>
       </Scroller>
     </Page>

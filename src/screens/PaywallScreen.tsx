@@ -26,7 +26,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <Notice
           tone='wrong'
           message={t('premium.unreachable')}
-          action={{ label: t('common.tryAgain'), onPress: refetch }}
+          action={{ label: t('general.tryAgain'), onPress: refetch }}
         />
       )}
       {!product && !isError && <Waiting />}

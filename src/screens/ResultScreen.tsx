@@ -73,7 +73,7 @@ export function ResultScreen({ navigation, route }: ScreenProps<'Result'>): Reac
             ))}
           </Panel>
         </Section>
-        <ActionButton label={t('common.done')} look='outline' testID='result-done' onPress={goBack} />
+        <ActionButton label={t('general.done')} look='outline' testID='result-done' onPress={goBack} />
       </Scroller>
     </Page>
   );

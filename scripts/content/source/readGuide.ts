@@ -1,10 +1,10 @@
 import { boolean } from 'yup';
 import { LANGUAGES, LICENCE_CLASSES } from '../../../src/domain/bank';
-import type { GuideSection, Language, LicenceClass } from '../../../src/domain/bank';
+import type { GuideChapter, Language, LicenceClass } from '../../../src/domain/bank';
 import { citationList, classList, fields, listOf, MISSING, text, wording } from './fields';
 import { readYaml } from './yamlFile';
 
-export const SECTION_IDS: GuideSection['id'][] = ['eligibility', 'bring', 'procedure', 'passing'];
+export const SECTION_IDS: GuideChapter['id'][] = ['eligibility', 'bring', 'procedure', 'passing'];
 
 type Bilingual = Record<Language, string>;
 type SourceFact = Bilingual & { classes?: LicenceClass[]; source?: string[]; reported?: boolean };
@@ -12,7 +12,7 @@ type SourceFact = Bilingual & { classes?: LicenceClass[]; source?: string[]; rep
 export type SourceGuide = {
   summaries: Record<LicenceClass, Bilingual>;
   figures: { value: string; label: Bilingual }[];
-  sections: Record<GuideSection['id'], { title: Bilingual; facts: SourceFact[] }>;
+  sections: Record<GuideChapter['id'], { title: Bilingual; facts: SourceFact[] }>;
 };
 
 const bilingual = wording(LANGUAGES).required(MISSING);

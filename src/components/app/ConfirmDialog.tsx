@@ -31,7 +31,7 @@ export function ConfirmDialog(): ReactElement | null {
           <Txt tone='plain'>{message}</Txt>
           <Row wraps>
             <ActionButton
-              label={t('common.cancel')}
+              label={t('general.cancel')}
               look='outline'
               fills
               testID='cancel'

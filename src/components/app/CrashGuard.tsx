@@ -26,7 +26,7 @@ function Crashed({ onRetry, onLeave }: { onRetry: () => void; onLeave?: () => vo
   return (
     <Scroller testID='crashed'>
       <EmptyState icon={WarningIcon} tone='wrong' title={t('crash.title')} message={t('crash.message')}>
-        <ActionButton label={t('common.tryAgain')} testID='crash-retry' onPress={onRetry} />
+        <ActionButton label={t('general.tryAgain')} testID='crash-retry' onPress={onRetry} />
         {onLeave && <ActionButton label={t('crash.goHome')} look='outline' testID='crash-home' onPress={onLeave} />}
       </EmptyState>
     </Scroller>

@@ -34,7 +34,7 @@ export function ScoreRange({ prediction, passMark }: { prediction: Prediction; p
         entries={[
           { mark: MARKS.value, label: t('readiness.expected', { score: expected }) },
           { mark: swatch(tones.action.soft), label: t('readiness.range', { low, high }) },
-          { mark: MARKS.post, label: t('common.passMark', { mark: passMark }) },
+          { mark: MARKS.post, label: t('general.passMark', { mark: passMark }) },
         ]}
       />
     </View>

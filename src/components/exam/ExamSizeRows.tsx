@@ -20,7 +20,7 @@ export function ExamSizeRows({ title, testID, questionCount, timerMinutes, onCha
         testID={`${testID}-count`}
         choices={QUESTION_COUNTS}
         value={questionCount}
-        labelOf={(count) => t('common.questions', { count })}
+        labelOf={(count) => t('general.questions', { count })}
         onChange={(count) => onChange({ questionCount: count })}
       />
       <SelectRow

@@ -31,7 +31,7 @@ export function ResultSummary({ exam, marks }: { exam: ScoredExam; marks: ExamMa
         </Row>
         <Txt as='caption' isCentred>
           {[
-            t('common.passMark', { mark: PASS_MARKS[exam.licenceClass] }),
+            t('general.passMark', { mark: PASS_MARKS[exam.licenceClass] }),
             t(`classes.${exam.licenceClass}`),
             words.day(exam.day),
           ].join(' · ')}

@@ -9,7 +9,7 @@ import { useHasLargeText } from '../../hooks/useScreenSize';
 import { useWords } from '../../hooks/useWords';
 import { useSetting } from '../../store/settings';
 import { LockIcon, PremiumIcon } from '../../theme/icons';
-import { space } from '../../theme/tokens';
+import { measure, space } from '../../theme/tokens';
 import { CardRow } from '../ui/CardRow';
 import { Column } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
@@ -22,7 +22,7 @@ export function SuggestedReview({ due }: { due: WrongNote[] }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { review } = useDrillStarter();
-  const heading = { title: t('notebook.suggested'), icon: PremiumIcon, tone: 'exam' } as const;
+  const heading = { title: t('notebook.suggested'), icon: PremiumIcon, tone: 'exam', tileSize: measure.touch } as const;
   if (!useSetting('isPremium')) {
     return (
       <CardRow
@@ -41,7 +41,7 @@ export function SuggestedReview({ due }: { due: WrongNote[] }): ReactElement {
         caption={due.length === 0 ? t('notebook.nothingDue') : t('notebook.dueCount', { count: due.length })}
       >
         {due.length > 0 && (
-          <PillButton label={t('common.start')} testID='suggested-start' onPress={() => review(due)} />
+          <PillButton label={t('general.start')} testID='suggested-start' onPress={() => review(due)} />
         )}
       </ListRow>
       {due.length > 0 && <Reasons due={due} />}

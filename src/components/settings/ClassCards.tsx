@@ -20,7 +20,7 @@ export function ClassCards({ value, onChange }: Props): ReactElement {
           testID={`class-${licenceClass}`}
           icon={ICONS[licenceClass]}
           title={t(`classes.${licenceClass}`)}
-          caption={t('common.passMark', { mark: PASS_MARKS[licenceClass] })}
+          caption={t('general.passMark', { mark: PASS_MARKS[licenceClass] })}
           isChosen={licenceClass === value}
           onPress={() => onChange(licenceClass)}
         />

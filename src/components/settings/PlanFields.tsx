@@ -23,7 +23,7 @@ export function GoalField({ form, onDone, hasSaveButton }: Props & { hasSaveButt
     <View>
       <ListRow title={t('settings.dailyGoal')} caption={t('settings.dailyGoalUnit')} icon={GoalIcon}>
         {hasSaveButton && fieldState.isDirty && (
-          <PillButton label={t('common.save')} testID='goal-save' onPress={onDone} />
+          <PillButton label={t('general.save')} testID='goal-save' onPress={onDone} />
         )}
         <TextInput
           testID='goal-input'

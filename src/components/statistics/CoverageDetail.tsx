@@ -29,7 +29,7 @@ export function CoverageDetail({ overview: { coverage } }: Statistics): ReactEle
         onChange={setStanding}
       />
       <RowGroup>
-        <ListRow title={t('common.questions', { count: ids.length })} caption={t(`coverage.meaning.${standing}`)}>
+        <ListRow title={t('general.questions', { count: ids.length })} caption={t(`coverage.meaning.${standing}`)}>
           <PractisePill name={t(`coverage.${standing}`)} questionIds={ids} testID='practise-group' />
         </ListRow>
         {questions && ids.length > 0 && (

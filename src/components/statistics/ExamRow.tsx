@@ -16,7 +16,7 @@ export function ExamRow({ exam, caption }: { exam: ScoredExam; caption?: string 
   const blanks = blanksIn(exam);
   const facts = [
     ...(exam.mode === 'FAV_MOCK' ? [t('modes.FAV_MOCK')] : []),
-    t('common.questions', { count: exam.items.length }),
+    t('general.questions', { count: exam.items.length }),
     clockText(exam.elapsedSec),
     ...(blanks > 0 ? [t('result.blanks', { count: blanks })] : []),
   ];

@@ -71,7 +71,7 @@ function ScoreLine({ exams, passMark }: { exams: readonly ScoredExam[]; passMark
           mark: MARKS[mark],
           label: t(`exams.${mark}`),
         })),
-        { mark: MARKS.target, label: t('common.passMark', { mark: passMark }) },
+        { mark: MARKS.target, label: t('general.passMark', { mark: passMark }) },
       ]}
     />
   );

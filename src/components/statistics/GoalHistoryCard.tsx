@@ -24,7 +24,7 @@ export function GoalHistoryCard({ overview: { habit, ledger } }: { overview: Ove
         summary={t('goal.summary', met)}
         describe={(index) => words.goalDay(fortnight[index])}
         resting={fortnight.length - 1}
-        ends={[words.shortDay(fortnight[0].day), t('common.today')]}
+        ends={[words.shortDay(fortnight[0].day), t('general.today')]}
         bars={fortnight.map(({ log }) => ({
           value: log?.answered ?? 0,
           target: log?.goal,
@@ -39,7 +39,7 @@ export function GoalHistoryCard({ overview: { habit, ledger } }: { overview: Ove
       <FigureTiles
         figures={[
           { label: t('goal.daysMet'), value: t('goal.daysOf', met), testID: 'stat-days-met' },
-          { label: t('goal.streak'), value: t('common.days', { count: streak }), testID: 'stat-streak' },
+          { label: t('goal.streak'), value: t('general.days', { count: streak }), testID: 'stat-streak' },
         ]}
       />
       {ledger.hasOtherClasses && <Txt as='caption'>{t('goal.allClasses')}</Txt>}

@@ -37,7 +37,7 @@ export function GoalHistoryDetail({ overview: { habit, records, ledger } }: Stat
             weeks={CALENDAR_WEEKS}
             weekdays={t('format.weekdays').split(' ')}
             colours={kinds.map((kind) => COLOURS[kind])}
-            ends={[words.shortDay(calendar[0].day), t('common.today')]}
+            ends={[words.shortDay(calendar[0].day), t('general.today')]}
             legend={(['met', 'short', 'rest'] as const).map((kind) => ({
               mark: swatch(COLOURS[kind]),
               label: t(`goal.${kind}`),
@@ -50,7 +50,7 @@ export function GoalHistoryDetail({ overview: { habit, records, ledger } }: Stat
           { label: t('records.longestStreak'), value: words.record('longestStreak', records.longestStreak) },
           {
             label: t('goal.average'),
-            value: averageOnStudyDays === null ? NO_DATA : t('common.answers', { count: averageOnStudyDays }),
+            value: averageOnStudyDays === null ? NO_DATA : t('general.answers', { count: averageOnStudyDays }),
           },
         ]}
       />

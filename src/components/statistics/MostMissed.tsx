@@ -24,7 +24,7 @@ export function MostMissed({ marks, limit }: { marks: readonly Mark[]; limit: nu
       {missed.length === 0 ? (
         <ListRow title={t('review.noMisses')} />
       ) : (
-        <ListRow title={t('common.questions', { count: missed.length })} caption={t('review.marksHint')}>
+        <ListRow title={t('general.questions', { count: missed.length })} caption={t('review.marksHint')}>
           <PractisePill
             name={t('review.mostMissed')}
             questionIds={missed.map((question) => question.questionId)}

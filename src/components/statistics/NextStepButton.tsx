@@ -33,7 +33,7 @@ export function NextStepButton({ step }: { step: NextStep }): ReactElement {
       case 'topic':
         return {
           reason: t('readiness.why.topic'),
-          label: t('common.practiseNamed', { name: words.topic(step.topicId) }),
+          label: t('general.practiseNamed', { name: words.topic(step.topicId) }),
           go: () => practiseTopics([step.topicId]),
         };
     }

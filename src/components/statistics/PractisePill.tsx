@@ -13,8 +13,8 @@ export function PractisePill({ name, questionIds, testID }: Props): ReactElement
   if (questionIds.length === 0) return null;
   return (
     <PillButton
-      label={t('common.practise')}
-      aria-label={t('common.practiseNamed', { name })}
+      label={t('general.practise')}
+      aria-label={t('general.practiseNamed', { name })}
       testID={testID}
       onPress={() => practise(questionIds, PRACTICE_SIZES[0])}
     />

@@ -27,7 +27,7 @@ export function ReviewCard({ overview: { notebook, dueCount, today } }: { overvi
     <SubjectCard subject='review'>
       <Row wraps>
         <Stretch>
-          <Txt as='title' testID='stat-due'>
+          <Txt as='heading' testID='stat-due'>
             {t('notebook.dueCount', { count: dueCount })}
           </Txt>
         </Stretch>
@@ -41,7 +41,7 @@ export function ReviewCard({ overview: { notebook, dueCount, today } }: { overvi
         summary={t('review.summary', { days: days.length })}
         describe={(index) => t('review.dueOn', { day: words.day(days[index].day), count: days[index].count })}
         resting={0}
-        ends={[t('common.today'), words.shortDay(days[days.length - 1].day)]}
+        ends={[t('general.today'), words.shortDay(days[days.length - 1].day)]}
         bars={days.map(({ day, count }) => ({
           value: count,
           colour: day === today ? tones.time.solid : tones.time.soft,

@@ -20,7 +20,7 @@ export function ReviewDetail({ overview: { notebook, ledger } }: Statistics): Re
               key={stage}
               label={stage === 0 ? t('review.justMissed') : t('review.stage', { stage, count: STAGE_INTERVALS[stage] })}
               tally={{ right: count, total: notebook.length }}
-              figure={t('common.questions', { count })}
+              figure={t('general.questions', { count })}
             />
           ))}
           <Txt as='caption'>{t('review.stageMeaning')}</Txt>

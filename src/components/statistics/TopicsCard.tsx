@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PeriodFigures } from '../../domain/statistics';
-import { byWeakness, FEWEST_ANSWERS_TO_RANK, isRankable } from '../../domain/statistics/topics';
+import { byWeakness, FEWEST_ANSWERS_TO_RANK, isRankable, type TopicFigures } from '../../domain/statistics/topics';
 import { useWords } from '../../hooks/useWords';
 import { TallyBar } from '../charts/TallyBar';
 import { Column } from '../ui/Layout';
@@ -17,6 +17,10 @@ export function TopicsCard({ figures: { topics, period } }: { figures: PeriodFig
   const { t } = useTranslation();
   const words = useWords();
   const costliest = topics.filter(isRankable).slice(0, 3);
+  const ranked = byWeakness(topics);
+  const unranked = topics.filter((topic) => !isRankable(topic));
+  const barsOf = (some: TopicFigures[]): ReactElement[] =>
+    some.map(({ topicId, tally }) => <TallyBar key={topicId} label={words.topic(topicId)} tally={tally} />);
   return (
     <SubjectCard subject='topics' period={period}>
       {costliest.length > 0 && (
@@ -41,14 +45,9 @@ export function TopicsCard({ figures: { topics, period } }: { figures: PeriodFig
       <PremiumLock title={t('topics.chart')}>
         <Section title={t('topics.chart')}>
           <Column gap='m' testID='chart-topics'>
-            {byWeakness(topics).map((topic) => (
-              <TallyBar
-                key={topic.topicId}
-                label={words.topic(topic.topicId)}
-                tally={topic.tally}
-                figure={words.topicAccuracy(topic)}
-              />
-            ))}
+            {barsOf(ranked)}
+            {unranked.length > 0 && <Txt as='label'>{t('topics.tooFew')}</Txt>}
+            {barsOf(unranked)}
           </Column>
         </Section>
       </PremiumLock>

@@ -19,7 +19,7 @@ export const TopicCard = memo(function TopicCard({ topic, isChosen, onToggle }: 
   const { t } = useTranslation();
   const words = useWords();
   const { topicId, tally, questionIds } = topic;
-  const facts = [t('common.questions', { count: questionIds.length })];
+  const facts = [t('general.questions', { count: questionIds.length })];
   if (tally.total > 0) facts.push(t('topics.answered', { counts: words.counts(tally) }));
   return (
     <Tap

@@ -17,7 +17,7 @@ export function Paged<T>({ items, firstCount, rowOf }: Props<T>): ReactElement {
       {items.slice(0, count).map(rowOf)}
       {items.length > count && (
         <ListRow
-          title={t('common.showMore')}
+          title={t('general.showMore')}
           value={String(items.length - count)}
           endIcon={UnfoldIcon}
           onPress={() => setCount(count + PAGE_SIZE)}

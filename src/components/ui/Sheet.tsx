@@ -27,7 +27,7 @@ export function Sheet({ title, canDragShut = true, children }: Props): ReactElem
         <Txt as='title' role='heading' aria-level={1} fills>
           {title}
         </Txt>
-        <IconButton icon={CloseIcon} label={t('common.close')} testID='sheet-close' onPress={goBack} />
+        <IconButton icon={CloseIcon} label={t('general.close')} testID='sheet-close' onPress={goBack} />
       </Row>
       {children}
     </motion.RisingSheet>

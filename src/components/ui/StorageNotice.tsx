@@ -18,7 +18,7 @@ export function StorageNotice(): ReactElement | null {
       testID='storage-notice'
       tone={isDamage ? 'time' : 'wrong'}
       message={t(`storage.${problem.kind}`)}
-      action={{ label: t(isDamage ? 'common.ok' : 'common.tryAgain'), onPress: problem.respond }}
+      action={{ label: t(isDamage ? 'general.ok' : 'general.tryAgain'), onPress: problem.respond }}
       style={styles.notice}
     />
   );

@@ -24,7 +24,7 @@ export const TopBar = memo(function TopBar({ title, exit = 'back', actions }: To
         <IconButton
           icon={exit === 'back' ? BackIcon : CloseIcon}
           tone='action'
-          label={t(`common.${exit}`)}
+          label={t(`general.${exit}`)}
           testID={exit}
           onPress={goBack}
         />

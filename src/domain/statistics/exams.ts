@@ -17,7 +17,7 @@ export type ExamMarks = {
   byTopic: { topicId: string; tally: Tally }[];
 };
 
-/** Favourites mocks are hand-picked, so they stay out of averages, records and the next step. */
+/** Favourites mocks are made of chosen questions, so they stay out of averages, records and the next step. */
 export function fullPoolMocks(exams: readonly ScoredExam[]): ScoredExam[] {
   return exams.filter((exam) => exam.mode === 'MOCK');
 }

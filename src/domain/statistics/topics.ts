@@ -31,9 +31,8 @@ export function byStake(topics: readonly TopicFigures[], stakes: ReadonlyMap<str
     .sort((a, b) => Number(isRankable(b)) - Number(isRankable(a)) || b.stake - a.stake);
 }
 
-/** Lowest accuracy first. Topics with too few answers to rank come last. */
-export function byWeakness<T extends TopicFigures>(topics: readonly T[]): T[] {
-  const share = ({ tally }: T): number => tally.right / tally.total;
-  const unranked = topics.filter((topic) => !isRankable(topic)).sort((a, b) => b.tally.total - a.tally.total);
-  return [...topics.filter(isRankable).sort((a, b) => share(a) - share(b)), ...unranked];
+/** The topics with enough answers to rank, lowest accuracy first. */
+export function byWeakness(topics: readonly TopicFigures[]): TopicFigures[] {
+  const share = ({ tally }: TopicFigures): number => tally.right / tally.total;
+  return topics.filter(isRankable).sort((a, b) => share(a) - share(b));
 }

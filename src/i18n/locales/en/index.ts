@@ -1,8 +1,8 @@
-import common from './common.json';
+import general from './general.json';
 import exam from './exam.json';
 import home from './home.json';
 import settings from './settings.json';
 import statistics from './statistics.json';
 import study from './study.json';
 
-export const en = { ...common, ...exam, ...home, ...settings, ...statistics, ...study };
+export const en = { ...general, ...exam, ...home, ...settings, ...statistics, ...study };
