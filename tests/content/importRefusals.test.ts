@@ -5,7 +5,7 @@ import { strToU8, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { importWorkbook } from '../../scripts/content/workbook/importWorkbook';
 import { requireRowCount } from '../../scripts/content/workbook/limits';
-import { bookOf, drawing, HEADER, imported, madeUpBank, question, row, write } from './support';
+import { bookOf, drawing, editPart, HEADER, imported, madeUpBank, question, row, write } from './support';
 
 async function expectRefusal(request, message) {
   await expect(importWorkbook(request)).rejects.toThrow(message);
@@ -20,9 +20,10 @@ test.each([
   [{ classes: ',' }, 'classes: needs one of MOPED'],
   [{ topic: 'weather' }, 'topic: "weather" is not one of signs'],
   [{ language: 'fr' }, 'language: "fr" is not one of ko, en'],
-  [{ language: 'ko' }, 'language: L2 has no en row'],
   [{ option3: ' ' }, 'option3: is empty'],
-  [{ option1: { value: new Date(2026, 0, 2), format: 'm/d' } }, 'option1: holds a date'],
+  [{ correct: { value: new Date(2026, 0, 2), format: 'm/d' } }, 'correct: holds a date'],
+  [{ correct: { value: 1.3, format: '0' } }, 'correct: "1.3" must be one or two option numbers'],
+  [{ option1: { value: 30, format: '0 km/h' } }, 'option1: has the number format 0 km/h, which cannot be read'],
   [{ correct: 5 }, 'correct: there is no option 5'],
   [{ correct: 0 }, 'correct: there is no option 0'],
   [{ correct: 1.3 }, 'correct: "1.3" must be one or two option numbers'],
@@ -38,6 +39,15 @@ test.each([
     await bookOf([['Title'], HEADER, row(), [], row({ id: 'L2', ...changes })]),
     `row 5, column ${message}`,
   );
+});
+
+test.each([
+  ['holds the error #REF!', '<c r="J2" t="e"><v>#REF!</v></c>'],
+  ['holds a formula with no saved result', '<c r="J2"><f>1+1</f></c>'],
+])('refuses an optional cell that %s', async (cause, cell) => {
+  const request = await bookOf([HEADER, row({ option5: 5 })]);
+  editPart(request, 'xl/worksheets/sheet1.xml', /<c r="J2".*?<\/c>/, cell);
+  await expectRefusal(request, `row 2, column option5: ${cause}`);
 });
 
 test('names every bad row at once', async () => {

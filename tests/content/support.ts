@@ -1,10 +1,17 @@
 import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeExcelFile from 'write-excel-file/node';
 import { stringify } from 'yaml';
 import { placesFor } from '../../scripts/content/places';
 import { importWorkbook } from '../../scripts/content/workbook/importWorkbook';
+
+// Jest turns `import()` into `require`, which the reader does not support, so Node itself loads the real ES module.
+jest.mock('@borgar/xlsx-convert', () => {
+  const load = process.getBuiltinModule('node:module').createRequire(__filename);
+  return load(load.resolve('@borgar/xlsx-convert').replace(/\.cjs$/, '.js'));
+});
 
 const root = mkdtempSync(join(tmpdir(), 'content-test-'));
 afterAll(() => rmSync(root, { recursive: true, force: true }));
@@ -93,6 +100,14 @@ export async function bookOf(content, files = {}) {
   await writeExcelFile(Object.entries(sheets).map(([sheet, data]) => ({ sheet, data }))).toFile(workbook);
   for (const [path, bytes] of Object.entries(files)) write(join(folder, path), bytes);
   return { workbook, out: join(folder, 'out'), data: join(folder, 'data') };
+}
+
+/** Changes one part of a workbook, for what the writer cannot make. */
+export function editPart({ workbook }, part, from, to) {
+  const parts = unzipSync(readFileSync(workbook));
+  const xml = strFromU8(parts[part]);
+  expect(xml).toMatch(from);
+  write(workbook, zipSync({ ...parts, [part]: strToU8(xml.replace(from, to)) }));
 }
 
 export const imported = async (content, files) => importWorkbook(await bookOf(content, files));

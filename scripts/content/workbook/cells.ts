@@ -1,18 +1,24 @@
-export type Cell = string | number | boolean | Date | null;
+/** `shown` is the value in its number format. `fault` says why the cell has no text to import. */
+export type Cell = { value: string | number | boolean; shown: string; isDate?: boolean; fault?: string };
 
-/** Spreadsheets hold 15 significant digits; the rest is binary noise, as in 0.30000000000000004. */
-const SIGNIFICANT_DIGITS = 15;
-
-/** A cell's text without stray, repeated, non-breaking or invisible spaces. Line breaks inside it stay. */
-export function textOf(cell: Cell | undefined): string {
-  if (typeof cell === 'number') return String(Number(cell.toPrecision(SIGNIFICANT_DIGITS)));
-  if (typeof cell === 'boolean') return cell ? 'TRUE' : 'FALSE';
-  return String(cell ?? '')
+/** Without stray, repeated, non-breaking or invisible spaces. Line breaks stay. */
+function tidied(text: string): string {
+  return text
     .normalize('NFC')
     .replace(/[\u200B\u2060\uFEFF]/g, '')
     .replace(/[^\S\n]+/g, ' ')
     .replace(/ ?\n ?/g, '\n')
     .trim();
+}
+
+/** A cell's text as the spreadsheet shows it. */
+export function textOf(cell: Cell | undefined): string {
+  return tidied(cell?.shown ?? '');
+}
+
+/** An id or a key as it is stored, since a number format could round 1.3 into a key or put a comma in an id. */
+export function codeOf(cell: Cell | undefined): string {
+  return tidied(String(cell?.value ?? ''));
 }
 
 /** For comparing names and codes: letter case and full-width forms make no difference. */

@@ -38,9 +38,11 @@ function pictureName(path: string, extension: string, bytes: Buffer, pictures: M
 
 async function readImage(folder: string, written: string): Promise<{ path: string; bytes: Buffer; extension: string }> {
   const path = findImage(folder, written);
-  const bytes = readFileSync(path);
-  const extension = EXTENSIONS[(await sharp(bytes).metadata()).format];
-  if (!extension) throw new Error('it is not a PNG, JPEG or SVG');
+  const original = readFileSync(path);
+  const kept = EXTENSIONS[(await sharp(original).metadata()).format];
+  // Any other kind of picture, such as WebP or GIF, becomes a PNG.
+  const extension = kept ?? 'png';
+  const bytes = kept ? original : await sharp(original).autoOrient().png().toBuffer();
   // A cut-off file has a good header, so only drawing it shows that the build will manage.
   await renderPicture(`image.${extension}`, bytes);
   return { path, bytes, extension };

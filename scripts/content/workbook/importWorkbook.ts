@@ -9,8 +9,8 @@ import type { Problem } from '../problems';
 import { readSettings } from '../source/readBank';
 import type { SourceBank, SourceQuestion } from '../source/types';
 import { readImages } from './images';
-import { languagesOf, missingLanguageProblems, questionOf, repeatProblems, rowsByQuestion } from './pairRows';
-import { parseRow, percentageNotes, rowProblems } from './parseRow';
+import { languagesOf, missingLanguageNotes, questionOf, repeatProblems, rowsByQuestion } from './pairRows';
+import { parseRow, rowProblems } from './parseRow';
 import { readRows } from './readRows';
 import { earlierImport, requireOutsideBank, writeBank } from './writeBank';
 
@@ -21,7 +21,11 @@ function bankNotes(questions: SourceQuestion[], bundled?: BankInfo): Problem[] {
   const notes = LICENCE_CLASSES.flatMap((licence) => {
     const count = questions.filter(({ classes }) => classes.includes(licence)).length;
     if (count >= REAL_EXAM.questionCount) return [];
-    return [{ where: `class ${licence}`, cause: `has ${count} questions, too few for a full mock exam` }];
+    const cause =
+      count === 0
+        ? `has no questions, so a learner who chooses it gets no practice and no mock exam; add ${licence} to the classes column of the rows that apply`
+        : `has only ${count} of the ${REAL_EXAM.questionCount} questions that a full mock exam needs`;
+    return [{ where: `class ${licence}`, cause }];
   });
   const ownIds = new Set(bundled?.origin === 'model-written' ? bundled.cards.map(([id]) => id) : []);
   const reused = questions.filter(({ id }) => ownIds.has(id));
@@ -48,18 +52,12 @@ export async function importWorkbook(request: ImportRequest): Promise<{ bank: So
   const groups = rowsByQuestion(rows);
   const languages = languagesOf(rows);
   const images = await readImages(rows, dirname(workbook));
-  const problems = [
-    ...badCells.flat(),
-    ...groups.flatMap(repeatProblems),
-    // The other language of a bad row would be blamed for lacking it.
-    ...(rows.length === sheetRows.length ? groups.flatMap((group) => missingLanguageProblems(group, languages)) : []),
-    ...images.problems,
-  ];
+  const problems = [...badCells.flat(), ...groups.flatMap(repeatProblems), ...images.problems];
   if (problems.length > 0) throw new Refusal(problems);
   requireOutsideBank([workbook, ...images.paths], out);
 
   const bundled = readBundledInfo(data);
-  const questions = groups.map((group) => questionOf(group, images.files));
+  const questions = groups.map((group) => questionOf(group, languages, images.files));
   const bank: SourceBank = {
     settings: {
       version: Math.max(own.version, bundled?.version ?? 0, earlier?.version ?? 0) + 1,
@@ -73,5 +71,12 @@ export async function importWorkbook(request: ImportRequest): Promise<{ bank: So
     pictures: images.pictures,
   };
   writeBank(bank, out);
-  return { bank, notes: [...notes, ...sheetRows.flatMap(percentageNotes), ...bankNotes(questions, bundled)] };
+  return {
+    bank,
+    notes: [
+      ...notes,
+      ...groups.flatMap((group) => missingLanguageNotes(group, languages)),
+      ...bankNotes(questions, bundled),
+    ],
+  };
 }

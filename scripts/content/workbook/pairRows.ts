@@ -41,17 +41,28 @@ export function repeatProblems(rows: QuestionRow[]): Problem[] {
   });
 }
 
-export function missingLanguageProblems(rows: QuestionRow[], languages: Language[]): Problem[] {
+export function missingLanguageNotes(rows: QuestionRow[], languages: Language[]): Problem[] {
   return languages
     .filter((language) => !languagesOf(rows).includes(language))
     .map((language) =>
-      cellProblem(rows[0], 'language', `${rows[0].id} has no ${language} row, though other questions do`),
+      cellProblem(
+        rows[0],
+        'language',
+        `${rows[0].id} has no ${language} row, so it will show in ${rows[0].language} alone`,
+      ),
     );
 }
 
-export function questionOf(rows: QuestionRow[], pictureFiles: Map<string, string>): SourceQuestion {
+/** The first row stands in for a language of the bank that the question lacks. */
+export function questionOf(
+  rows: QuestionRow[],
+  languages: Language[],
+  pictureFiles: Map<string, string>,
+): SourceQuestion {
   const [{ id, topic, classes, options, correct }] = rows;
-  const ordered = LANGUAGES.flatMap((language) => rows.filter((row) => row.language === language));
+  const ordered = languages.map(
+    (language) => rows.find((row) => row.language === language) ?? { ...rows[0], language },
+  );
   const wordingOf = (pick: (row: QuestionRow) => string): Wording | undefined => {
     const entries = ordered.filter(pick).map((row) => [row.language, pick(row)]);
     return entries.length > 0 ? Object.fromEntries(entries) : undefined;

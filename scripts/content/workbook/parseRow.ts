@@ -2,11 +2,12 @@ import { LANGUAGES, LICENCE_CLASSES } from '../../../src/domain/bank';
 import type { Language, LicenceClass } from '../../../src/domain/bank';
 import type { Problem } from '../problems';
 import { LICENSED_ID, LICENSED_ID_RULE } from '../source/schemas';
-import { folded, itemsOf, textOf } from './cells';
+import { codeOf, folded, itemsOf, textOf } from './cells';
 import { COLUMNS, REQUIRED_COLUMNS } from './readRows';
 import type { Column, SheetRow } from './readRows';
 
 const OPTION_COLUMNS = ['option1', 'option2', 'option3', 'option4', 'option5'] as const;
+const CODE_COLUMNS: Column[] = ['id', 'correct'];
 
 /** A question in one language. `correct` counts from one, as in the workbook. */
 export type QuestionRow = {
@@ -48,13 +49,19 @@ function keyFault(text: string, optionCount: number): string | undefined {
   return key[0] === key[1] ? `names option ${key[0]} twice` : undefined;
 }
 
+function textIn({ cells }: SheetRow, column: Column): string {
+  return CODE_COLUMNS.includes(column) ? codeOf(cells[column]) : textOf(cells[column]);
+}
+
 function optionsOf({ cells }: SheetRow): string[] {
   return OPTION_COLUMNS.map((column) => textOf(cells[column])).filter((option, index) => index < 4 || option);
 }
 
 function faultIn(row: SheetRow, column: Column, topicIds: string[]): string | undefined {
-  if (row.cells[column] instanceof Date) return 'holds a date; format the cell as text and type it again';
-  const text = textOf(row.cells[column]);
+  const cell = row.cells[column];
+  if (cell?.fault) return cell.fault;
+  if (cell?.isDate && CODE_COLUMNS.includes(column)) return 'holds a date; format the cell as text and type it again';
+  const text = textIn(row, column);
   if (text === '') return named(REQUIRED_COLUMNS, column) && 'is empty';
   switch (column) {
     case 'id':
@@ -79,19 +86,9 @@ export function rowProblems(row: SheetRow, topicIds: string[]): Problem[] {
   });
 }
 
-/** A spreadsheet stores a typed "0.03%" as 0.0003, and the reader does not say how a number was shown. */
-export function percentageNotes(row: SheetRow): Problem[] {
-  return OPTION_COLUMNS.flatMap((column) => {
-    const cell = row.cells[column];
-    if (typeof cell !== 'number' || cell <= 0 || cell >= 1) return [];
-    const cause = `was read as ${textOf(cell)}; if it should be ${textOf(cell * 100)}%, format the cell as text and type it again`;
-    return [cellProblem(row, column, cause)];
-  });
-}
-
 /** For a row that has no `rowProblems`. */
 export function parseRow(row: SheetRow, topicIds: string[]): QuestionRow {
-  const read = (column: Column): string => textOf(row.cells[column]);
+  const read = (column: Column): string => textIn(row, column);
   return {
     place: row.place,
     id: read('id').normalize('NFKC'),
