@@ -1,10 +1,20 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, not when it is imported, which keeps most of the bundle off the start-up path.
+// These loop over every answer, where an inline `require` would be looked up again at each use.
+const hotFiles = ['src/domain', 'src/store/format'].flatMap((folder) =>
+  readdirSync(join(__dirname, folder), { recursive: true }).map((file) => join(__dirname, folder, file)),
+);
+
+// Any other module runs when it is first used, not when it is imported, which keeps most of them off the start-up path.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: {
+    experimentalImportSupport: true,
+    inlineRequires: { blockList: Object.fromEntries(hotFiles.map((file) => [file, true])) },
+  },
 });
 
 module.exports = config;

@@ -5,6 +5,7 @@ import type { StudyEvent } from '../domain/history';
 import { overviewOf, periodFiguresOf } from '../domain/statistics';
 import { ledgerOf } from '../domain/statistics/ledger';
 import { predictionFor } from '../domain/statistics/readiness';
+import { recordsOf } from '../domain/statistics/records';
 import { rememberLast } from '../lib/rememberLast';
 
 // Each of these passes over the whole history, so it is done once for all the screens that need it.
@@ -18,5 +19,7 @@ export const sharedPrediction = rememberLast((events: StudyEvent[], licenceClass
 );
 
 export const sharedOverview = rememberLast(overviewOf);
+
+export const sharedRecords = rememberLast(recordsOf);
 
 export const sharedPeriodFigures = rememberLast(periodFiguresOf);

@@ -1,5 +1,6 @@
 import { overviewOf, periodFiguresOf } from '../../src/domain/statistics';
 import { ledgerOf } from '../../src/domain/statistics/ledger';
+import { recordsOf } from '../../src/domain/statistics/records';
 import { sinceReset } from '../../src/domain/history';
 import { EMPTY_SUMMARY, summaryAfter } from '../../src/domain/summary';
 
@@ -18,5 +19,5 @@ export function figuresOf(
     { licenceClass, dailyGoal, examDate },
     today,
   );
-  return { ...overview, ...periodFiguresOf(overview, period) };
+  return { ...overview, ...periodFiguresOf(overview, period), records: recordsOf(ledger) };
 }

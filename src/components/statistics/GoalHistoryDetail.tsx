@@ -5,6 +5,7 @@ import { CALENDAR_WEEKS, type GoalDay } from '../../domain/statistics/habit';
 import type { Statistics } from '../../hooks/useStatistics';
 import { useWords } from '../../hooks/useWords';
 import { NO_DATA } from '../../i18n/words';
+import { sharedRecords } from '../../store/figures';
 import { tones } from '../../theme/tokens';
 import { CalendarChart } from '../charts/CalendarChart';
 import { swatch } from '../charts/marks';
@@ -21,7 +22,7 @@ function kindOf({ log }: GoalDay): keyof typeof COLOURS {
   return isGoalMet(log) ? 'met' : 'short';
 }
 
-export function GoalHistoryDetail({ overview: { habit, records, ledger } }: Statistics): ReactElement {
+export function GoalHistoryDetail({ overview: { habit, ledger } }: Statistics): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const { calendar, averageOnStudyDays } = habit;
@@ -47,7 +48,10 @@ export function GoalHistoryDetail({ overview: { habit, records, ledger } }: Stat
       </Section>
       <FigureTiles
         figures={[
-          { label: t('records.longestStreak'), value: words.record('longestStreak', records.longestStreak) },
+          {
+            label: t('records.longestStreak'),
+            value: words.record('longestStreak', sharedRecords(ledger).longestStreak),
+          },
           {
             label: t('goal.average'),
             value: averageOnStudyDays === null ? NO_DATA : t('general.answers', { count: averageOnStudyDays }),

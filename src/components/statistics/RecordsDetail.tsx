@@ -4,14 +4,16 @@ import type { Ledger } from '../../domain/statistics/ledger';
 import { RECORDS, type PersonalBest } from '../../domain/statistics/records';
 import type { Statistics } from '../../hooks/useStatistics';
 import { useWords } from '../../hooks/useWords';
+import { sharedRecords } from '../../store/figures';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Txt } from '../ui/Txt';
 import { ExamRow } from './ExamRow';
 
-export function RecordsDetail({ overview: { records, ledger } }: Statistics): ReactElement {
+export function RecordsDetail({ overview: { ledger } }: Statistics): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
+  const records = sharedRecords(ledger);
   return (
     <>
       {RECORDS.map((name) => (

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, type ReactElement } from 'react';
 import type { Overview } from '../../domain/statistics';
 import type { Statistics } from '../../hooks/useStatistics';
+import { sharedRecords } from '../../store/figures';
 import { AccuracyCard } from './AccuracyCard';
 import { CoverageCard } from './CoverageCard';
 import { ExamsCard } from './ExamsCard';
@@ -19,7 +20,7 @@ const StandingCards = memo(function StandingCards({ overview }: { overview: Over
       <CoverageCard coverage={overview.coverage} />
       <GoalHistoryCard overview={overview} />
       <ReviewCard overview={overview} />
-      <RecordsCard records={overview.records} />
+      <RecordsCard records={sharedRecords(overview.ledger)} />
     </>
   );
 });

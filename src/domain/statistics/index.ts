@@ -15,7 +15,6 @@ import { habitOf, type Habit } from './habit';
 import type { Ledger, Mark } from './ledger';
 import { inPeriod, type Period } from './period';
 import { nextStepOf, predictionOf, type NextStep } from './readiness';
-import { recordsOf, type Records } from './records';
 import { byStake, topicFiguresOf, type RankedTopic } from './topics';
 
 /** The figures that the period does not change. */
@@ -35,7 +34,6 @@ export type Overview = {
   habit: Habit;
   notebook: WrongNote[];
   dueCount: number;
-  records: Records;
 };
 
 export type PeriodFigures = {
@@ -78,7 +76,6 @@ export function overviewOf(
     habit: habitOf(ledger.days, today, dailyGoal),
     notebook,
     dueCount,
-    records: recordsOf(ledger),
   };
 }
 
