@@ -13,6 +13,7 @@ const HOUR = 3_600_000;
 /** A user who studies at random on a failing device, and what that user may expect to find afterwards. */
 async function study(seed) {
   const random = seededRandom(seed);
+  jest.spyOn(Math, 'random').mockImplementation(seededRandom(-seed));
   const pick = (items) => items[Math.floor(random() * items.length)];
   /** By "attempt id/question id". An answer is finished once the app has gone quiet with no trouble on show. */
   const given = new Set<string>();

@@ -15,7 +15,7 @@ export type Records = Record<RecordName, PersonalBest | null>;
 
 type Dated = { day: Day; id?: string };
 
-/** The item with the highest rank. A tie keeps the earlier one; an item without a value is passed over. */
+/** The item with the highest value or, with a `sign` of -1, the lowest. A tie keeps the earlier one; an item without a value is passed over. */
 function bestOf<T extends Dated>(
   items: readonly T[],
   valueOf: (item: T) => number | null,
